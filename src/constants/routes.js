@@ -1,0 +1,15 @@
+export const ROUTES = {
+  COLLECTION_LIST: 'CollectionList',
+  COLLECTION_EDITOR: 'CollectionEditor',
+  FIELD_EDITOR: 'FieldEditor',
+  ITEM_LIST: 'ItemList',
+  ITEM_FORM: 'ItemForm',
+  ITEM_DETAIL: 'ItemDetail',
+  PHOTO_VIEWER: 'PhotoViewer',
+  STATISTICS: 'Statistics',
+  PDF_EXPORT: 'PdfExport',
+  SPREADSHEET_EXPORT: 'SpreadsheetExport',
+  IMPORT: 'Import',
+  BACKUP: 'Backup',
+  PREFERENCES: 'Preferences',
+};

@@ -1,0 +1,21 @@
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import memoize from 'lodash/memoize';
+import * as limits from '../constants/limits';
+import en from './en.json';
+import { createFormats } from './formats';
+
+/** Each language under its own name. */
+export const LANGUAGE_NAMES = { en: 'English' };
+
+const i18n = createInstance();
+i18n.init({
+  resources: { en: { translation: en } },
+  fallbackLng: 'en',
+  initAsync: false,
+  // React and the PDF template escape their own output. Any message can name a limit, as in {{MAX_NAME_LENGTH}}.
+  interpolation: { escapeValue: false, defaultVariables: { ...limits } },
+});
+
+/** The translator `t` and the formats of the BCP 47 tag `locale`. A language without a translation reads English. */
+export const getLocalization = memoize((locale) => ({ locale, t: i18n.getFixedT(locale), ...createFormats(locale) }));

@@ -1,0 +1,41 @@
+import Big from 'big.js';
+
+const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+
+// Groups have three digits. Indian grouping has two digits in every group but the last.
+const buildNumberPattern = (decimalMark, groupMark) => {
+  const separator = `[${groupMark}\\s'’]`;
+  const grouped = `[1-9]\\d{0,2}(?:${separator}\\d{3})+|[1-9]\\d?(?:,\\d{2})+${separator}\\d{3}`;
+  return new RegExp(`^([-+]?)(${grouped}|\\d*)(?:[${decimalMark}](\\d*))?$`);
+};
+
+const NUMBER_PATTERNS = { '.': buildNumberPattern('.', ','), ',': buildNumberPattern(',', '.') };
+
+/** Maps the digits and signs of other keypads to ASCII. */
+export const normalizeDigits = (text) =>
+  text
+    .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace('٫', '.')
+    .replace('−', '-');
+
+/** Reads `text` with exactly `decimalMark`. Returns a plain decimal string such as "-1234.50", or null. */
+export const parseDecimalStrictly = (text, decimalMark) => {
+  const match = NUMBER_PATTERNS[decimalMark].exec(normalizeDigits(text));
+  if (!match) return null;
+  const [, sign, integer, fraction] = match;
+  if (!integer && !fraction) return null;
+  const digits = integer.replace(/\D/g, '') || '0';
+  return `${sign === '-' ? '-' : ''}${digits}${fraction ? `.${fraction}` : ''}`;
+};
+
+/** Accepts either decimal mark. `preferredMark` settles text such as "1,234" that is valid with both. */
+export const parseDecimal = (text, preferredMark) =>
+  parseDecimalStrictly(text, preferredMark) ?? parseDecimalStrictly(text, preferredMark === '.' ? ',' : '.');
+
+/** Rounds in decimal, half away from zero. Never returns negative zero. */
+export const roundDecimal = (number, decimals) => Number(new Big(number).round(decimals, Big.roundHalfUp)) || 0;
+
+/** Writes every digit of `number`, with a point and without an exponent. */
+export const toPlainDecimal = (number) => new Big(number).toFixed();
+
+export const countDecimals = (plainDecimal) => plainDecimal.split('.')[1]?.length ?? 0;
