@@ -1,0 +1,103 @@
+import Big from 'big.js';
+import { getFieldType, hasOption } from '../../fieldTypes';
+import { findFieldByUuid } from '../../fieldTypes/fieldRoles';
+import { processInPhases } from '../../utils/job';
+import { countDecimals, parseDecimal } from '../../utils/numberText';
+import { hasShortYear, readCell } from './cellNormalizers';
+import { getCellText } from './cells';
+import { buildConventionQuestion, collectEvidence, settleConventions } from './conventions';
+import { createTrialField, narrowOptions } from './typeInference';
+
+const SAMPLE_COUNT = 3;
+
+// Results by column and settings, so that editing one column does not read the others again.
+const resultsByColumn = new WeakMap();
+
+const computeOnce = (column, keyParts, computeResult) => {
+  if (!resultsByColumn.has(column)) resultsByColumn.set(column, new Map());
+  const results = resultsByColumn.get(column);
+  const key = JSON.stringify(keyParts);
+  if (!results.has(key)) results.set(key, computeResult());
+  return results.get(key);
+};
+
+/** Reads every distinct cell as the import will, and counts what the user should be told. */
+const inspectColumn = (column, field, conventions) => {
+  const report = {
+    samples: [],
+    valueCount: 0,
+    misfitCount: 0,
+    placeholderCount: 0,
+    roundedCount: 0,
+    shortYearCount: 0,
+    maxDecimals: 0,
+    maxValue: 0,
+  };
+  const isDecimal = hasOption(field.type, 'decimals');
+  const isDate = getFieldType(field).inputKind === 'date';
+
+  for (const { cell, count } of column.entries) {
+    const { value, input, isMisfit } = readCell(cell, field, conventions);
+    if (isMisfit) report.misfitExample ??= getCellText(cell);
+    if (value === null) {
+      report[isMisfit ? 'misfitCount' : 'placeholderCount'] += count;
+      continue;
+    }
+    report.valueCount += count;
+    if (report.samples.length < SAMPLE_COUNT) report.samples.push(value);
+    if (typeof value === 'number') report.maxValue = Math.max(report.maxValue, value);
+    if (isDate && hasShortYear(cell)) report.shortYearCount += count;
+    if (isDecimal) {
+      const exact = parseDecimal(input, conventions.decimalMark);
+      report.maxDecimals = Math.max(report.maxDecimals, countDecimals(exact));
+      if (!new Big(exact).eq(value)) report.roundedCount += count;
+    }
+  }
+  return report;
+};
+
+/** The field to read the column's cells with. An existing number field without a unit accepts the column's own. */
+const createReadingField = (column, type, existingField) => {
+  const trialField = computeOnce(column, ['field', existingField?.type ?? type], () =>
+    createTrialField(column, existingField?.type ?? type),
+  );
+  if (!existingField) return trialField;
+  return {
+    type: existingField.type,
+    options: { ...existingField.options, unit: existingField.options.unit || trialField.options.unit },
+  };
+};
+
+/**
+ * Returns `{ question }` when a column's decimal mark or date order is unsettled. Otherwise returns `{ mappings }`:
+ * for each column that is not skipped, its target `field`, how it is read, and a `report`.
+ */
+export const previewImport = async ({ table, plan, collection, answers, localization }, job) => {
+  const readings = await processInPhases(plan.columns, job.createPhase(0, 0.5), (planColumn) => {
+    const column = table.columns[planColumn.index];
+    const existingField = collection && findFieldByUuid(collection.fields, planColumn.fieldUuid);
+    const readingField = createReadingField(column, planColumn.type, existingField);
+    const evidence = computeOnce(column, ['evidence', readingField], () => collectEvidence(column, readingField));
+    return { ...planColumn, column, existingField, readingField, evidence };
+  });
+
+  const fileEvidence = readings.map(({ evidence }) => evidence);
+  const included = readings
+    .filter(({ isSkipped }) => !isSkipped)
+    .map((reading) => ({ ...reading, conventions: settleConventions(reading.evidence, fileEvidence, answers) }));
+  const unsettled = included.find(({ conventions }) => !conventions);
+  if (unsettled) return { question: buildConventionQuestion(unsettled.evidence, unsettled.label, localization) };
+
+  const mappings = await processInPhases(
+    included,
+    job.createPhase(0.5, 1),
+    ({ index, label, type, column, existingField, readingField, conventions }) => {
+      const report = computeOnce(column, ['report', readingField, conventions], () =>
+        inspectColumn(column, readingField, conventions),
+      );
+      const field = existingField ?? { label, type, options: narrowOptions(readingField, report) };
+      return { index, field, readingField, conventions, report };
+    },
+  );
+  return { mappings };
+};

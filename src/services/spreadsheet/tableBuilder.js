@@ -1,0 +1,94 @@
+import range from 'lodash/range';
+import sumBy from 'lodash/sumBy';
+import { MAX_FIELD_COUNT, MAX_IMPORT_ROW_COUNT } from '../../constants/limits';
+import { isTooLong } from '../../fieldTypes/values';
+import { UserError } from '../../utils/errors';
+import { processInPhases } from '../../utils/job';
+import { parseDecimal } from '../../utils/numberText';
+import { foldForSearch } from '../../utils/text';
+import { splitQuantity } from './cellNormalizers';
+import { getCellText, isTypedNumber } from './cells';
+import { findFirstTableRow, looksLikeDataRow } from './headerRow';
+
+// Blank columns start skipped, so a file may have more columns than a collection has fields.
+const MAX_COLUMN_COUNT = 5 * MAX_FIELD_COUNT;
+const TOTAL_LABEL = /^(grand )?(totals?|sum|summe|gesamt\w*|somme|suma):?$/;
+
+const isBlankRow = (row) =>
+  row.every((cell) => !cell) || (row.length > 1 && row.every((cell) => /^[-=_]{3,}$/.test(cell)));
+
+const readAmount = (cell, decimalMark) =>
+  Number(cell && parseDecimal(splitQuantity(cell, decimalMark).digits, decimalMark));
+
+/** A last row labelled "Total" is a sum only when one of its numbers is the sum of its column. */
+const endsInTotalRow = (rows) => {
+  const lastRow = rows.at(-1);
+  if (rows.length < 3 || !TOTAL_LABEL.test(foldForSearch(getCellText(lastRow.find(Boolean))))) return false;
+  const isColumnSum = (cell, columnIndex) =>
+    ['.', ','].some((decimalMark) => {
+      const total = readAmount(cell, decimalMark);
+      return (
+        total !== 0 &&
+        Math.abs(total - sumBy(rows.slice(0, -1), (row) => readAmount(row[columnIndex] ?? '', decimalMark))) < 0.011
+      );
+    });
+  return lastRow.some(isColumnSum);
+};
+
+/** `entries` lists the distinct filled cells as `{ cell, count }`, in order of first appearance. */
+const buildColumn = (rows, index, header) => {
+  const entriesByText = new Map();
+  for (const row of rows) {
+    const cell = row[index];
+    if (!cell) continue;
+    if (isTooLong(cell)) throw new UserError('import.errors.cellTooLong', { column: index + 1 });
+    const key = isTypedNumber(cell) ? `\0${cell.number}${cell.unit}` : cell;
+    const entry = entriesByText.get(key);
+    if (entry) entry.count += 1;
+    else entriesByText.set(key, { cell, count: 1 });
+  }
+  const entries = [...entriesByText.values()];
+  return { index, header: getCellText(header[index] ?? ''), entries, filledCount: sumBy(entries, 'count') };
+};
+
+/**
+ * Finds the header and the data rows among `allRows`. Every other row is counted in the result.
+ * `hasHeader` overrides the guess of whether the first row holds labels.
+ */
+export const buildTable = async (allRows, hasHeader, job) => {
+  const firstIndex = findFirstTableRow(allRows);
+  if (firstIndex < 0) throw new UserError('import.errors.noRows');
+  const titleRows = allRows.slice(0, firstIndex).filter((row) => !isBlankRow(row));
+  const [firstRow = [], ...laterRows] = allRows.slice(firstIndex).filter((row) => !isBlankRow(row));
+
+  const usesHeader = hasHeader ?? !looksLikeDataRow(firstRow, laterRows);
+  const header = usesHeader ? firstRow : [];
+  const isRepeatedHeader = (row) =>
+    header.length > 1 && row.length === header.length && row.every((cell, index) => cell === header[index]);
+  const bodyRows = usesHeader ? laterRows : [firstRow, ...laterRows];
+  const rows = bodyRows.filter((row) => !isRepeatedHeader(row));
+  const repeatedHeaderCount = bodyRows.length - rows.length;
+  const hasTotalRow = endsInTotalRow(rows);
+  if (hasTotalRow) rows.pop();
+  if (!rows.length) throw new UserError('import.errors.noRows');
+  if (rows.length > MAX_IMPORT_ROW_COUNT) throw new UserError('import.errors.tooManyRows');
+
+  const columnCount = rows.reduce(
+    (count, row) => Math.max(count, row.findLastIndex(Boolean) + 1),
+    header.findLastIndex(Boolean) + 1,
+  );
+  if (columnCount > MAX_COLUMN_COUNT) throw new UserError('import.errors.tooManyColumns');
+  const columns = await processInPhases(range(columnCount), job, (index) => buildColumn(rows, index, header));
+  if (columns.filter(({ filledCount }) => filledCount > 0).length > MAX_FIELD_COUNT)
+    throw new UserError('import.errors.tooManyColumns');
+
+  return {
+    rows,
+    columns,
+    hasHeader: usesHeader,
+    titleLines: titleRows.map((row) => row.filter(Boolean).map(getCellText).join(' ')),
+    blankRowCount: allRows.length - titleRows.length - laterRows.length - 1,
+    repeatedHeaderCount,
+    hasTotalRow,
+  };
+};
