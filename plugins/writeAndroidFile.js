@@ -1,0 +1,15 @@
+const fs = require('node:fs');
+const path = require('node:path');
+const { withDangerousMod } = require('expo/config-plugins');
+
+/** Writes `content` to `relativePath` under android/app/src. */
+module.exports = (config, relativePath, content) =>
+  withDangerousMod(config, [
+    'android',
+    (modConfig) => {
+      const filePath = path.join(modConfig.modRequest.platformProjectRoot, 'app/src', relativePath);
+      fs.mkdirSync(path.dirname(filePath), { recursive: true });
+      fs.writeFileSync(filePath, content);
+      return modConfig;
+    },
+  ]);

@@ -1,0 +1,30 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useLocalization } from '../context/PreferencesContext';
+import { useFeedback } from './useFeedback';
+
+/** Asks before the screen is left with unsaved changes. Returns `disableGuard`, to call after saving. */
+export const useUnsavedChangesGuard = (hasChanges, onDiscard) => {
+  const navigation = useNavigation();
+  const { t } = useLocalization();
+  const { askConfirmation } = useFeedback();
+  const isDisabled = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (!isDisabled.current) {
+      const isConfirmed = await askConfirmation({
+        title: t('unsaved.title'),
+        message: t('unsaved.message'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('unsaved.keepEditing'),
+      });
+      if (!isConfirmed) return;
+      await onDiscard?.();
+    }
+    navigation.dispatch(data.action);
+  });
+
+  return () => {
+    isDisabled.current = true;
+  };
+};

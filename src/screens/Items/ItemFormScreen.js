@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import QueryResult from '../../components/QueryResult/QueryResult';
+import ScreenFrame from '../../components/ScreenFrame/ScreenFrame';
+import StatusMessage from '../../components/StatusMessage/StatusMessage';
+import { ROUTES } from '../../constants/routes';
+import { useRouteCollection } from '../../context/CollectionContext';
+import { useLocalization } from '../../context/PreferencesContext';
+import { useItem } from '../../hooks/useItems';
+import { usePinnedFields } from '../../hooks/usePinnedFields';
+import { pickInputs } from '../../services/itemFormModel';
+import ItemForm from './ItemForm';
+
+/** Route params: `itemId` to edit an item, and `prefilledInputs` from a draft or a duplicate. */
+const ItemFormScreen = ({ navigation, route }) => {
+  const { itemId, prefilledInputs } = route.params;
+  const { t } = useLocalization();
+  const collection = useRouteCollection();
+  const itemQuery = useItem(collection, itemId);
+  const { pinnedUuids, togglePin } = usePinnedFields(collection);
+  const [{ savedCount, initialInputs }, setSeries] = useState({ savedCount: 0, initialInputs: prefilledInputs });
+
+  if (itemId && !itemQuery.data) {
+    return (
+      <ScreenFrame title={t('form.editTitle')}>
+        <QueryResult query={itemQuery}>
+          {() => <StatusMessage icon="help-outline" title={t('item.missing')} />}
+        </QueryResult>
+      </ScreenFrame>
+    );
+  }
+
+  const handleFinish = () => {
+    // An item opened from Home's search has no list beneath it.
+    const hasList = navigation.getState().routes.some(({ name }) => name === ROUTES.ITEM_LIST);
+    if (hasList) navigation.popTo(ROUTES.ITEM_LIST, undefined, { merge: true });
+    else navigation.popTo(ROUTES.COLLECTION_LIST);
+  };
+
+  const handleAddNext = (formValues) => {
+    const pinnedFields = collection.fields.filter(({ uuid }) => pinnedUuids.includes(uuid));
+    setSeries({ savedCount: savedCount + 1, initialInputs: pickInputs(formValues, pinnedFields) });
+  };
+
+  return (
+    <ItemForm
+      key={savedCount}
+      collection={collection}
+      item={itemQuery.data}
+      initialInputs={initialInputs}
+      savedCount={savedCount}
+      pinnedUuids={pinnedUuids}
+      onTogglePin={togglePin}
+      onFinish={handleFinish}
+      onAddNext={handleAddNext}
+    />
+  );
+};
+
+export default ItemFormScreen;
