@@ -7,6 +7,7 @@ export const MAX_UNIT_LENGTH = 12;
 export const MAX_FIELD_COUNT = 200;
 export const MAX_LIST_FIELD_COUNT = 3;
 
+export const MAX_SEARCH_LENGTH = 500;
 export const MAX_TEXT_LENGTH = 100_000;
 export const MAX_NUMBER_MAGNITUDE = 1e15;
 export const MAX_DECIMALS = 4;

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 const createFocusChain = () => {
@@ -8,7 +8,6 @@ const createFocusChain = () => {
     registerInput: (index, input) => {
       inputs[index] = input;
     },
-    focusFirstField: () => inputs[0]?.focus(),
     focusInputAfter: (index) => {
       const nextInput = inputs.slice(index + 1).find(Boolean);
       if (nextInput) nextInput.focus();
@@ -18,10 +17,4 @@ const createFocusChain = () => {
 };
 
 /** Lets the keyboard's Next key move through a form's text inputs. */
-export const useFocusChain = (shouldFocusOnMount) => {
-  const [focusChain] = useState(createFocusChain);
-  useEffect(() => {
-    if (shouldFocusOnMount) focusChain.focusFirstField();
-  }, [focusChain, shouldFocusOnMount]);
-  return focusChain;
-};
+export const useFocusChain = () => useState(createFocusChain)[0];

@@ -79,7 +79,7 @@ export const useImport = (file, collection) => {
     error,
     answerQuestion: (value) =>
       prepareState({ ...state, answers: { ...state.answers, [state.question.answerKey]: value } }),
-    setHasHeader: (hasHeader) => prepareState({ file, collection, answers: { ...state.answers, hasHeader } }),
+    rereadFile: (answers) => prepareState({ file, collection, answers: { ...state.answers, ...answers } }),
     setPlan: (plan) => prepareState({ ...state, plan }),
     commitImport: (planChanges) => runAction(t('import.failed'), () => commitImport(planChanges)),
   };

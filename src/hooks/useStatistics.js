@@ -7,5 +7,6 @@ export const useStatistics = (collection, view) => {
   return useQuery({
     queryKey: buildQueryKey(collection, 'statistics', view.search, view.filters),
     queryFn: ({ signal }) => statistics.getStatistics(collection, view, signal),
+    structuralSharing: false,
   });
 };

@@ -13,6 +13,7 @@ const VARIANTS = {
   text: { foreground: 'accentText' },
   danger: { background: 'error', foreground: 'card' },
   dangerText: { foreground: 'error' },
+  header: { foreground: 'onHeader' },
 };
 
 /** Ignores presses while the promise from an earlier `onPress` is pending. */

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../context/AccentContext';
@@ -11,6 +11,7 @@ import IconAction from '../IconAction/IconAction';
 import ModalLayer from '../ModalLayer/ModalLayer';
 import Row from '../Row/Row';
 
+const FOOTER_CLEARANCE = 90;
 const ENTRY_OFFSET = 48;
 const ENTRY_DURATION_MS = 180;
 
@@ -43,9 +44,13 @@ const BottomSheet = ({ title, onClose, footer, keepsKeyboard, children }) => {
             </AppText>
             <IconAction icon="close" label={t('common.close')} size={24} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <KeyboardAwareScrollView
+            bottomOffset={FOOTER_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
           {footer && <View style={[styles.footer, { borderColor: palette.divider }]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>

@@ -1,3 +1,4 @@
+import { MAX_SEARCH_LENGTH } from '../../constants/limits';
 import { useLocalization } from '../../context/PreferencesContext';
 import FieldFrame from '../FieldFrame/FieldFrame';
 import TextBox from '../TextBox/TextBox';
@@ -11,6 +12,7 @@ const ContainsFilter = ({ filter, onChange }) => {
         label={t('filters.contains')}
         value={filter?.text ?? ''}
         onChange={handleChange}
+        maxLength={MAX_SEARCH_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
       />

@@ -39,7 +39,7 @@ const ValuesFilter = ({ field, filter, onChange, onRename }) => {
       />
       {isChoice && (
         <IconAction
-          icon="pencil-outline"
+          icon="create-outline"
           size={18}
           label={t('rename.title', { value })}
           onPress={() => onRename(value)}

@@ -88,7 +88,7 @@ const PhotoInput = ({ field, label, value, onChange, writeDraft }) => {
         <SheetPortal>
           <DelayedFade style={StyleSheet.absoluteFill}>
             <ModalLayer title={t('photo.adding')} style={styles.busy}>
-              <ActivityIndicator size="large" color="white" aria-label={t('photo.adding')} />
+              <ActivityIndicator size="large" color="white" accessibilityLabel={t('photo.adding')} />
             </ModalLayer>
           </DelayedFade>
         </SheetPortal>

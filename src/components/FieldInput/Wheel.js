@@ -11,7 +11,7 @@ const Wheel = ({ label, options, formatOption = String, value, onChange }) => {
     <View style={styles.column}>
       <FieldFrame label={label}>
         <Picker
-          aria-label={label}
+          accessibilityLabel={label}
           selectedValue={value}
           onValueChange={(selected, index) => onChange(options[index])}
           dropdownIconColor={palette.muted}

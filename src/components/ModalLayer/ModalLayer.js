@@ -19,6 +19,7 @@ const ModalLayer = ({ title, onDismiss, keepsKeyboard = false, style, children }
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onDismiss}
       style={[StyleSheet.absoluteFill, style]}

@@ -7,7 +7,12 @@ const NoMatches = ({ onClear, children }) => {
   const { t } = useLocalization();
   useAnnouncement(t('list.noMatches'));
   return (
-    <StatusMessage icon="search-outline" title={t('list.noMatches')} message={t('list.noMatchesMessage')}>
+    <StatusMessage
+      variant="search"
+      icon="search-outline"
+      title={t('list.noMatches')}
+      message={t('list.noMatchesMessage')}
+    >
       {children}
       <ActionButton variant="outlined" label={t('common.clear')} onPress={onClear} />
     </StatusMessage>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { useLocalization } from '../../context/PreferencesContext';
+import { useBackButton } from '../../hooks/useBackButton';
 import { radii, spacing } from '../../theme';
 import AppIcon from '../AppIcon/AppIcon';
 import AppText from '../AppText/AppText';
@@ -12,6 +13,8 @@ import Touchable from '../Touchable/Touchable';
 const OverflowMenu = ({ entries }) => {
   const { t } = useLocalization();
   const [isOpen, setIsOpen] = useState(false);
+  // Paper's own Back listener does not consume the event, so Back would also leave the screen.
+  useBackButton(isOpen, () => setIsOpen(false));
   const anchor = (
     <IconAction icon="ellipsis-vertical" label={t('common.menu')} color="onHeader" onPress={() => setIsOpen(true)} />
   );
@@ -28,6 +31,8 @@ const OverflowMenu = ({ entries }) => {
       visible
       anchor={anchor}
       anchorPosition="bottom"
+      // Edge-to-edge coordinates already include the status bar.
+      statusBarHeight={0}
       onDismiss={() => setIsOpen(false)}
       overlayAccessibilityLabel={t('common.close')}
       contentStyle={styles.menu}

@@ -13,7 +13,7 @@ const QueryResult = ({ query, children }) => {
   if (query.data !== undefined) return children(query.data);
   return (
     <DelayedFade style={styles.loading}>
-      <ActivityIndicator size="large" color={palette.accentText} aria-label={t('common.loading')} />
+      <ActivityIndicator size="large" color={palette.accentText} accessibilityLabel={t('common.loading')} />
     </DelayedFade>
   );
 };

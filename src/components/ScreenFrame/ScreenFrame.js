@@ -7,7 +7,15 @@ import BackAction from './BackAction';
 import TitleBar from './TitleBar';
 
 /** The header over the content sheet, inside the safe area. `footer` stays above the keyboard. */
-const ScreenFrame = ({ title, leading = <BackAction />, actions, footer, isFullWidth = false, children }) => {
+const ScreenFrame = ({
+  title,
+  leading = <BackAction />,
+  actions,
+  footer,
+  isFooterSticky = true,
+  isFullWidth = false,
+  children,
+}) => {
   const palette = usePalette();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const sideInsets = { paddingLeft: left, paddingRight: right };
@@ -23,7 +31,7 @@ const ScreenFrame = ({ title, leading = <BackAction />, actions, footer, isFullW
         <View style={[styles.content, !isFullWidth && styles.column]}>{children}</View>
       </View>
       {footer && (
-        <KeyboardStickyView offset={{ opened: bottom }}>
+        <KeyboardStickyView enabled={isFooterSticky} offset={{ opened: bottom }}>
           <View
             style={[
               styles.footer,

@@ -37,7 +37,13 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     flexDirection: 'row',
   },
-  trailing: { flexShrink: 0, justifyContent: 'flex-end' },
+  trailing: {
+    flexBasis: 'auto',
+    minWidth: 2 * MIN_TOUCH_SIZE,
+    maxWidth: '45%',
+    flexShrink: 0,
+    justifyContent: 'flex-end',
+  },
   title: { flexShrink: 1, textAlign: 'center' },
 });
 

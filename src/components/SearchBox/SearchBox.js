@@ -1,12 +1,11 @@
 import { StyleSheet, TextInput } from 'react-native';
+import { MAX_SEARCH_LENGTH } from '../../constants/limits';
 import { usePalette } from '../../context/AccentContext';
 import { useLocalization } from '../../context/PreferencesContext';
 import { fontFamilies, radii, shadows, spacing } from '../../theme';
 import AppIcon from '../AppIcon/AppIcon';
 import IconAction from '../IconAction/IconAction';
 import Row from '../Row/Row';
-
-const MAX_SEARCH_LENGTH = 500;
 
 const SearchBox = ({ placeholder, value, onChange }) => {
   const palette = usePalette();

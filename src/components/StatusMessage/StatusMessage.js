@@ -3,10 +3,13 @@ import { spacing } from '../../theme';
 import AppText from '../AppText/AppText';
 import IconBadge from '../IconBadge/IconBadge';
 
-/** A centred empty or error state. `children` are its buttons. */
-const StatusMessage = ({ icon, title, message, children }) => (
-  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
-    <IconBadge icon={icon} size={80} />
+/** A centred empty or error state. `children` are its buttons. The "search" variant stays above the keyboard. */
+const StatusMessage = ({ icon, title, message, variant = 'centered', children }) => (
+  <ScrollView
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={[styles.container, variant === 'search' && styles.topAligned]}
+  >
+    <IconBadge icon={icon} size={variant === 'search' ? 56 : 80} />
     <AppText role="heading" variant="heading" style={[styles.text, styles.title]}>
       {title}
     </AppText>
@@ -28,6 +31,7 @@ const styles = StyleSheet.create({
     padding: spacing.large,
     paddingBottom: 96,
   },
+  topAligned: { justifyContent: 'flex-start' },
   title: { marginTop: spacing.small },
   text: { maxWidth: 360, textAlign: 'center' },
   actions: { maxWidth: '100%', gap: spacing.small, marginTop: spacing.regular },

@@ -10,6 +10,7 @@ const StoredPhoto = ({ fileName, label = '', contentFit = 'cover', ...props }) =
       recyclingKey={fileName}
       cachePolicy="memory"
       contentFit={contentFit}
+      accessible={label !== ''}
       accessibilityLabel={label}
       {...props}
     />

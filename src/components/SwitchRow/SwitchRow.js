@@ -9,7 +9,7 @@ const SwitchRow = ({ label, caption, accessibleName = label, value, onChange, di
     <TitledText variant="body" title={label} caption={caption} />
     {children}
     <Switch
-      aria-label={accessibleName}
+      accessibilityLabel={accessibleName}
       value={value}
       onValueChange={onChange}
       disabled={disabled}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ActionButton from '../../components/ActionButton/ActionButton';
 import AppIcon from '../../components/AppIcon/AppIcon';
 import CollectionBadge from '../../components/CollectionBadge/CollectionBadge';
@@ -23,6 +23,7 @@ import TemplateGrid from './TemplateGrid';
 const CollectionEditorScreen = () => {
   const { t } = useLocalization();
   const collection = useRouteCollection();
+  const { width, height } = useWindowDimensions();
   const usageQuery = useFieldUsage(collection);
   const editor = useCollectionEditor(collection, usageQuery.data);
   const { control, color, icon, fields } = editor;
@@ -79,6 +80,8 @@ const CollectionEditorScreen = () => {
       <ScreenFrame
         title={collection ? t('collectionEditor.editTitle') : t('collectionEditor.newTitle')}
         leading={<BackAction variant="close" />}
+        // The drag list does not scroll its inputs clear of a footer above the keyboard.
+        isFooterSticky={height > width}
         footer={<ActionButton label={t('common.save')} onPress={editor.saveCollection} />}
       >
         <QueryResult query={usageQuery}>

@@ -20,7 +20,7 @@ import ColumnSheet from './ColumnSheet';
 
 const resolver = yupResolver(collectionSchema.pick(['name']));
 
-const ImportPreview = ({ state, onPlanChange, onHeaderChange, onImport }) => {
+const ImportPreview = ({ state, onPlanChange, onReread, onImport }) => {
   const { table, plan, mappings, collection } = state;
   const { t } = useLocalization();
   const { control, getValues, handleSubmit } = useForm({
@@ -48,7 +48,18 @@ const ImportPreview = ({ state, onPlanChange, onHeaderChange, onImport }) => {
       <ScrollContent>
         {!collection && <FormTextField control={control} name="name" label={t('import.collectionName')} isRequired />}
         <Panel variant="list">
-          <SwitchRow label={t('import.hasHeader')} value={table.hasHeader} onChange={onHeaderChange} />
+          <SwitchRow
+            label={t('import.hasHeader')}
+            value={table.hasHeader}
+            onChange={(hasHeader) => onReread({ hasHeader })}
+          />
+          {table.hasTotalRows && (
+            <SwitchRow
+              label={t('import.omitTotals')}
+              value={table.omittedTotalCount > 0}
+              onChange={(omitsTotals) => onReread({ keepsTotals: !omitsTotals })}
+            />
+          )}
           {collection && <SwitchRow label={t('import.skipExisting')} value={skipExisting} onChange={setSkipExisting} />}
         </Panel>
         {listRowNotices(table, t).map((notice) => (

@@ -11,10 +11,10 @@ const FileImport = ({ file }) => {
   const { t } = useLocalization();
   const collection = useRouteCollection();
   const pickImportFile = useImportFilePicker(collection?.id);
-  const { state, error, answerQuestion, setHasHeader, setPlan, commitImport } = useImport(file, collection);
+  const { state, error, answerQuestion, rereadFile, setPlan, commitImport } = useImport(file, collection);
 
   if (state?.mappings && !error)
-    return <ImportPreview state={state} onPlanChange={setPlan} onHeaderChange={setHasHeader} onImport={commitImport} />;
+    return <ImportPreview state={state} onPlanChange={setPlan} onReread={rereadFile} onImport={commitImport} />;
   return (
     <ScreenFrame title={t('import.title')} leading={<BackAction variant="close" />}>
       {error && (

@@ -102,11 +102,9 @@ const ItemListScreen = ({ navigation }) => {
           <IconAction icon="close" label={t('bulk.endSelection')} color="onHeader" size={24} onPress={endSelection} />
         ),
         actions: (
-          <IconAction
-            icon="checkmark-done"
+          <ActionButton
+            variant="header"
             label={t('bulk.selectAll')}
-            color="onHeader"
-            size={24}
             disabled={query.isPlaceholderData}
             onPress={() => selectItems(itemIds)}
           />

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import AppText from '../../components/AppText/AppText';
 import { useLocalization } from '../../context/PreferencesContext';
 import { describeItemCount } from '../../services/views/viewDescription';
@@ -55,6 +55,7 @@ const ItemWindow = ({ collection, itemIds, criteria, layout, onOpenItem }) => {
       onEndReachedThreshold={8}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={styles.content}
     />
   );

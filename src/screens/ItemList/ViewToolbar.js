@@ -70,7 +70,7 @@ const ViewToolbar = ({ collection, view, isBusy, onChange }) => {
       </ScrollView>
       {isBusy && (
         <DelayedFade style={styles.busy}>
-          <ActivityIndicator color={palette.accentText} aria-label={t('common.loading')} />
+          <ActivityIndicator color={palette.accentText} accessibilityLabel={t('common.loading')} />
         </DelayedFade>
       )}
       <IconAction

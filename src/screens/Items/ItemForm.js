@@ -26,7 +26,7 @@ const ItemForm = ({ collection, item, initialInputs, savedCount, pinnedUuids, on
   const isFollowUp = savedCount > 0;
   const isPrefilled = !isFollowUp && Boolean(initialInputs);
   const { control, hasChanges, writeDraft, submitForm } = useItemForm({ collection, item, initialInputs, isPrefilled });
-  const focusChain = useFocusChain(!item && !isPrefilled);
+  const focusChain = useFocusChain();
   const savedMessage = isFollowUp && t('form.savedSoFar', { count: savedCount });
   useAnnouncement(savedMessage);
 
@@ -67,6 +67,7 @@ const ItemForm = ({ collection, item, initialInputs, savedCount, pinnedUuids, on
             itemId={item?.id}
             field={field}
             index={index}
+            autoFocus={index === 0 && !item && !isPrefilled}
             control={control}
             focusChain={focusChain}
             writeDraft={writeDraft}

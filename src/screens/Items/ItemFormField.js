@@ -12,6 +12,7 @@ const ItemFormField = ({
   itemId,
   field,
   index,
+  autoFocus,
   control,
   focusChain,
   writeDraft,
@@ -30,6 +31,7 @@ const ItemFormField = ({
       registerWithForm(input);
       focusChain.registerInput(index, input);
     },
+    autoFocus,
     enterKeyHint: 'next',
     submitBehavior: 'submit',
     onSubmitEditing: () => focusChain.focusInputAfter(index),

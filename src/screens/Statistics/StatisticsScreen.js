@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { FlatList, StyleSheet } from 'react-native';
 import FieldChart from '../../components/FieldChart/FieldChart';
 import NoMatches from '../../components/NoMatches/NoMatches';
@@ -8,6 +9,7 @@ import ViewSummary from '../../components/ViewSummary/ViewSummary';
 import { ROUTES } from '../../constants/routes';
 import { useRouteCollection } from '../../context/CollectionContext';
 import { useLocalization } from '../../context/PreferencesContext';
+import { findTitleField } from '../../fieldTypes/fieldRoles';
 import { useStatistics } from '../../hooks/useStatistics';
 import { useView } from '../../hooks/useView';
 import { setFilter } from '../../services/views/viewModel';
@@ -29,7 +31,8 @@ const StatisticsScreen = ({ navigation }) => {
     if (!itemCount) return <NoMatches onClear={() => updateView({ search: '', filters: [] })} />;
     return (
       <FlatList
-        data={summaries}
+        // Titles rarely repeat, so their card says the least and goes last.
+        data={sortBy(summaries, ({ field }) => field.id === findTitleField(collection.fields)?.id)}
         keyExtractor={({ field }) => field.uuid}
         renderItem={({ item: summary }) => (
           <FieldChart summary={summary} itemCount={itemCount} onSelect={handleSelect} />
