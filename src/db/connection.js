@@ -2,8 +2,9 @@ import { Mutex } from 'async-mutex';
 import { CancellationError, ignoreError } from '../utils/errors';
 import { checkSchemaVersion, migrateSchema } from './migrations';
 
-// auto_vacuum takes effect only on a new file. Android has no directory for SQLite's temporary files.
+// page_size and auto_vacuum take effect only on a new file.
 const PRAGMAS = `
+  PRAGMA page_size = 16384;
   PRAGMA auto_vacuum = FULL;
   PRAGMA journal_mode = WAL;
   PRAGMA journal_size_limit = 8000000;

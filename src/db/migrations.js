@@ -51,11 +51,18 @@ const INITIAL_SCHEMA = `
     num REAL,
     bool INTEGER,
     key,
-    rank REAL,
     PRIMARY KEY (item_id, field_id)
   ) WITHOUT ROWID;
   CREATE INDEX values_by_key ON item_values (field_id, key);
-  CREATE INDEX values_by_rank ON item_values (field_id, rank) WHERE rank IS NOT NULL;
+
+  -- Has rows only for fields that were sorted by, which are those with a rank_locale.
+  CREATE TABLE value_ranks (
+    item_id INTEGER NOT NULL REFERENCES items ON DELETE CASCADE,
+    field_id INTEGER NOT NULL REFERENCES fields ON DELETE CASCADE,
+    rank REAL NOT NULL,
+    PRIMARY KEY (item_id, field_id)
+  ) WITHOUT ROWID;
+  CREATE INDEX ranks_by_field ON value_ranks (field_id, rank);
 
   CREATE TABLE item_search (
     item_id INTEGER PRIMARY KEY REFERENCES items ON DELETE CASCADE,

@@ -6,7 +6,7 @@ import { IN_JSON_ARRAY } from './sql';
 // SQLite has no locale-aware collation here, so each text value stores a rank that orders it within its field.
 // Values that collate as equal share a rank. Every assigned rank is greater than PENDING_RANK.
 
-export const PENDING_RANK = 0;
+const PENDING_RANK = 0;
 
 // A binary search costs about as much as rebuilding this many ranks.
 const REBUILD_RATIO = 500;
@@ -14,14 +14,26 @@ const RANK_BATCH_SIZE = 5000;
 const MIN_RANK_GAP = 1e-6;
 // Long notes are compared by their start, which bounds the memory of a rebuild.
 const SORT_TEXT = 'substr(text, 1, 500)';
-const FIELD_RANKS = 'item_values INDEXED BY values_by_rank WHERE rank IS NOT NULL AND field_id = ?1';
+const FIELD_RANKS = 'value_ranks WHERE field_id = ?1';
 
-// Every row exists. An upsert finds each by primary key, whereas UPDATE FROM may scan the whole field.
-const updateRanks = (db, field, itemRanks) =>
+/** Marks the values of `writes` as not yet ranked. Writes nothing for a field that was never sorted by. */
+export const markRanksPending = (db, writes) => {
+  const itemIdsByField = {};
+  for (const { itemId, field } of writes) (itemIdsByField[field.id] ??= []).push(itemId);
+  return db.runStatement(
+    `INSERT OR REPLACE INTO value_ranks (item_id, field_id, rank)
+     SELECT item.value, fields.id, ${PENDING_RANK}
+     FROM json_each(?) AS entry CROSS JOIN fields ON fields.id = entry.key CROSS JOIN json_each(entry.value) AS item
+     WHERE rank_locale IS NOT NULL`,
+    [JSON.stringify(itemIdsByField)],
+  );
+};
+
+/** `entries` are `{ itemId, rank }`. */
+const writeRanks = (db, field, entries) =>
   db.runStatement(
-    `INSERT INTO item_values (field_id, item_id, rank) SELECT ?, value ->> 0, value ->> 1 FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET rank = excluded.rank`,
-    [field.id, JSON.stringify(itemRanks)],
+    'INSERT INTO value_ranks (field_id, item_id, rank) SELECT ?, value ->> 0, value ->> 1 FROM json_each(?)',
+    [field.id, JSON.stringify(entries.map(({ itemId, rank }) => [itemId, rank]))],
   );
 
 const selectSortEntries = async (db, field, itemIds) => {
@@ -34,7 +46,9 @@ const selectSortEntries = async (db, field, itemIds) => {
 };
 
 const rebuildRanks = async (db, field, { locale, compareText }, job) => {
-  const itemIds = await db.selectColumn(`SELECT item_id AS value FROM ${FIELD_RANKS} ORDER BY item_id`, [field.id]);
+  const itemIds = await db.selectColumn('SELECT id AS value FROM items WHERE collection_id = ? ORDER BY id', [
+    field.collectionId,
+  ]);
   const entries = [];
   const readBatch = async (batch) => entries.push(...(await selectSortEntries(db, field, batch)));
   await processInBatches(itemIds, job.createPhase(0, 0.2), readBatch, RANK_BATCH_SIZE);
@@ -49,13 +63,8 @@ const rebuildRanks = async (db, field, { locale, compareText }, job) => {
     }
   });
 
-  // `entries` is in primary key order, so each page of the table is written once.
-  const writeBatch = (batch) =>
-    updateRanks(
-      db,
-      field,
-      batch.map(({ itemId, rank }) => [itemId, rank]),
-    );
+  await db.runStatement(`DELETE FROM ${FIELD_RANKS}`, [field.id]);
+  const writeBatch = (batch) => writeRanks(db, field, batch);
   await processInBatches(entries, job.createPhase(0.55, 1), writeBatch, RANK_BATCH_SIZE);
   await db.runStatement('UPDATE fields SET rank_locale = ? WHERE id = ?', [locale, field.id]);
 };
@@ -63,10 +72,12 @@ const rebuildRanks = async (db, field, { locale, compareText }, job) => {
 /** Returns a ranked value strictly between the ranks `low` and `high`, near their midpoint, or null. */
 const selectPivot = (db, field, low, high) =>
   db.selectRow(
-    `SELECT * FROM (SELECT rank, ${SORT_TEXT} AS text FROM ${FIELD_RANKS} AND rank >= ?3 AND rank < ?4 ORDER BY rank LIMIT 1)
-     UNION ALL
-     SELECT * FROM (SELECT rank, ${SORT_TEXT} AS text FROM ${FIELD_RANKS} AND rank > ?2 AND rank < ?3 ORDER BY rank DESC LIMIT 1)
-     LIMIT 1`,
+    `SELECT rank, (SELECT ${SORT_TEXT} FROM item_values WHERE item_id = pivot.item_id AND field_id = ?1) AS text FROM (
+       SELECT * FROM (SELECT rank, item_id FROM ${FIELD_RANKS} AND rank >= ?3 AND rank < ?4 ORDER BY rank LIMIT 1)
+       UNION ALL
+       SELECT * FROM (SELECT rank, item_id FROM ${FIELD_RANKS} AND rank > ?2 AND rank < ?3 ORDER BY rank DESC LIMIT 1)
+       LIMIT 1
+     ) AS pivot`,
     [field.id, low, (low + high) / 2, high],
   );
 
@@ -91,7 +102,7 @@ const insertPendingRanks = async (db, field, pendingIds, { compareText }) => {
   for (const { itemId, text } of await selectSortEntries(db, field, pendingIds)) {
     const rank = await findRank(db, field, text, compareText);
     if (rank === null) return false;
-    await db.runStatement('UPDATE item_values SET rank = ? WHERE item_id = ? AND field_id = ?', [
+    await db.runStatement('UPDATE value_ranks SET rank = ? WHERE item_id = ? AND field_id = ?', [
       rank,
       itemId,
       field.id,

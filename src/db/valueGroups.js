@@ -8,11 +8,13 @@ import { toValue } from './values';
  */
 export const selectValueGroups = async (db, field, { limit, condition = 'true', params = [] }) => {
   const rows = await db.selectRows(
-    `SELECT count, (SELECT ${VALUE_CONTENT} FROM item_values WHERE item_id = first_item_id AND field_id = ?) AS content
-     FROM (
-       SELECT key, count(*) AS count, min(item_id) AS first_item_id FROM item_values
+    `SELECT count, (
+       SELECT ${VALUE_CONTENT} FROM item_values INDEXED BY values_by_key
+       WHERE field_id = ? AND key = value_group.key ORDER BY item_id LIMIT 1
+     ) AS content FROM (
+       SELECT key, count(*) AS count FROM item_values
        WHERE field_id = ? AND ${condition} GROUP BY key ORDER BY count DESC, key LIMIT ?
-     ) ORDER BY count DESC, key`,
+     ) AS value_group ORDER BY count DESC, key`,
     [field.id, field.id, ...params, limit],
   );
   return rows.map(({ count, content }) => ({ value: toValue(content, field), count }));

@@ -1,23 +1,36 @@
+import groupBy from 'lodash/groupBy';
 import { getFieldType } from '../fieldTypes';
-import { PENDING_RANK } from './ranks';
+import { markRanksPending } from './ranks';
 import { toDocumentKey, toDocumentText } from './searchDocument';
 import { IN_JSON_ARRAY, VALUE_CONTENT } from './sql';
 
 /** Converts VALUE_CONTENT to the field's value. SQLite stores booleans as integers. */
 export const toValue = (content, field) => (getFieldType(field).column === 'bool' ? Boolean(content) : content);
 
-const upsertValueRows = (db, rows) =>
-  db.runStatement(
-    `INSERT OR REPLACE INTO item_values (item_id, field_id, text, num, bool, key, rank)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6 FROM json_each(?)`,
-    [JSON.stringify(rows)],
-  );
+const upsertValueRows = async (db, writes) => {
+  for (const [column, columnWrites] of Object.entries(groupBy(writes, ({ field }) => getFieldType(field).column))) {
+    const rows = columnWrites.map(({ itemId, field, value }) => [
+      itemId,
+      field.id,
+      value,
+      getFieldType(field).toKey(value),
+    ]);
+    await db.runStatement(
+      `INSERT OR REPLACE INTO item_values (item_id, field_id, ${column}, key)
+       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
+      [JSON.stringify(rows)],
+    );
+  }
+};
 
-const deleteValueRows = (db, primaryKeys) =>
-  db.runStatement(
-    'DELETE FROM item_values WHERE (item_id, field_id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))',
-    [JSON.stringify(primaryKeys)],
-  );
+const deleteValueRows = async (db, primaryKeys) => {
+  for (const table of ['item_values', 'value_ranks']) {
+    await db.runStatement(
+      `DELETE FROM ${table} WHERE (item_id, field_id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
+      [JSON.stringify(primaryKeys)],
+    );
+  }
+};
 
 const patchSearchDocuments = (db, patchesByItemId) =>
   db.runStatement(
@@ -26,18 +39,7 @@ const patchSearchDocuments = (db, patchesByItemId) =>
     [JSON.stringify(patchesByItemId)],
   );
 
-const toValueRow = ({ itemId, field, value }) => {
-  const { column, sortKind, toKey } = getFieldType(field);
-  return [
-    itemId,
-    field.id,
-    column === 'text' ? value : null,
-    column === 'num' ? value : null,
-    column === 'bool' ? value : null,
-    toKey(value),
-    sortKind === 'collation' ? PENDING_RANK : null,
-  ];
-};
+const toPrimaryKey = ({ itemId, field }) => [itemId, field.id];
 
 const buildSearchPatches = (writes) => {
   const patchesByItemId = {};
@@ -56,12 +58,10 @@ export const writeValues = async (db, writes) => {
   const filled = writes.filter(({ value }) => value !== null);
   const cleared = writes.filter(({ value }) => value === null);
   const searchable = writes.filter(({ field }) => getFieldType(field).isSearchable);
-  if (filled.length) await upsertValueRows(db, filled.map(toValueRow));
-  if (cleared.length)
-    await deleteValueRows(
-      db,
-      cleared.map(({ itemId, field }) => [itemId, field.id]),
-    );
+  const collated = filled.filter(({ field }) => getFieldType(field).sortKind === 'collation');
+  if (filled.length) await upsertValueRows(db, filled);
+  if (collated.length) await markRanksPending(db, collated);
+  if (cleared.length) await deleteValueRows(db, cleared.map(toPrimaryKey));
   if (searchable.length) await patchSearchDocuments(db, buildSearchPatches(searchable));
 };
 

@@ -4,18 +4,15 @@ import { refreshRanks } from './ranks';
 import { toDocumentKey, toDocumentWords } from './searchDocument';
 import { IN_JSON_ARRAY } from './sql';
 
-// SQLite limits the depth of an expression tree, so a pasted page of words is joined as a balanced tree.
-const joinConditions = (conditions) => {
-  if (conditions.length <= 1) return conditions[0] ?? { sql: 'true', params: [] };
-  const middle = Math.floor(conditions.length / 2);
-  const [left, right] = [conditions.slice(0, middle), conditions.slice(middle)].map(joinConditions);
-  return { sql: `(${left.sql} AND ${right.sql})`, params: [...left.params, ...right.params] };
-};
+const joinConditions = (conditions) => ({
+  sql: conditions.map(({ sql }) => sql).join(' AND ') || 'true',
+  params: conditions.flatMap(({ params }) => params),
+});
 
 const buildWordsCondition = (expression, text) => {
   const words = toDocumentWords(text);
   if (!words.length) return joinConditions([]);
-  const { sql, params } = joinConditions(words.map((word) => ({ sql: `instr(${expression}, ?)`, params: [word] })));
+  const { sql, params } = joinConditions(words.map((word) => ({ sql: `${expression} GLOB ?`, params: [`*${word}*`] })));
   return { sql: `EXISTS (SELECT 1 FROM item_search WHERE item_id = items.id AND ${sql})`, params };
 };
 
@@ -68,10 +65,10 @@ export const countMatchingItems = async (db, collection, view) => {
   return count;
 };
 
-const ORDER_BUILDERS = {
-  key: (direction) => `ORDER BY key ${direction}, item_id ${direction}`,
-  collation: (direction) => `AND rank IS NOT NULL ORDER BY rank ${direction}, item_id ${direction}`,
-  presence: (direction) => `ORDER BY +item_id ${direction}`,
+const SORT_SOURCES = {
+  key: { table: 'item_values', order: 'key' },
+  collation: { table: 'value_ranks', order: 'rank' },
+  presence: { table: 'item_values', order: '+item_id' },
 };
 
 /**
@@ -98,8 +95,9 @@ export const selectViewItemIds = async (db, collection, view, localization, job)
 
   const { sortKind } = getFieldType(sortField);
   if (sortKind === 'collation') await refreshRanks(db, sortField, localization, job);
+  const { table, order } = SORT_SOURCES[sortKind];
   const sortedIds = await db.selectColumn(
-    `SELECT item_id AS value FROM item_values WHERE field_id = ? ${ORDER_BUILDERS[sortKind](direction)}`,
+    `SELECT item_id AS value FROM ${table} WHERE field_id = ? ORDER BY ${order} ${direction}, item_id ${direction}`,
     [sortField.id],
   );
   return applyOrder(matchingIds, sortedIds);

@@ -89,12 +89,11 @@ const summarizeSplit = async (db, field, { scope, itemCount }) => {
   };
 };
 
-const summarizeTopValues = async (db, field, scope, limit) => ({
-  filledCount: await countFilledValues(db, field, scope),
-  buckets: (await selectValueGroups(db, field, { condition: scope, limit })).map((group) =>
-    buildValueBucket(field, group),
-  ),
-});
+const summarizeTopValues = async (db, field, scope, limit) => {
+  const groups = await selectValueGroups(db, field, { condition: scope, limit });
+  const filledCount = groups.length < limit ? sumBy(groups, 'count') : await countFilledValues(db, field, scope);
+  return { filledCount, buckets: groups.map((group) => buildValueBucket(field, group)) };
+};
 
 const summarizeYears = async (db, field, { scope, view }) => {
   // A bucket's filter replaces the field's active one, so it must stay within the active range.

@@ -46,9 +46,9 @@ export const splitIsoDate = (isoDate) => isoDate.split('-').map(Number);
 export const isIsoMonth = (text) => /^[12]\d{3}-(0[1-9]|1[0-2])$/.test(text);
 
 export const isIsoDate = (text) => {
-  if (!/^.{7}-\d{2}$/.test(text) || !isIsoMonth(text.slice(0, 7))) return false;
-  const [year, month, day] = splitIsoDate(text);
-  return day >= 1 && (day <= 28 || day <= getDaysInMonth(new Date(year, month - 1, 15)));
+  const match = /^([12]\d{3})-(0[1-9]|1[0-2])-(\d\d)$/.exec(text);
+  const day = Number(match?.[3]);
+  return day >= 1 && (day <= 28 || day <= getDaysInMonth(new Date(match[1], match[2] - 1, 15)));
 };
 
 /** The local calendar date of `date`. toISOString would shift it by the UTC offset. */

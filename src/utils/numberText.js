@@ -32,10 +32,17 @@ export const parseDecimalStrictly = (text, decimalMark) => {
 export const parseDecimal = (text, preferredMark) =>
   parseDecimalStrictly(text, preferredMark) ?? parseDecimalStrictly(text, preferredMark === '.' ? ',' : '.');
 
+export const countDecimals = (plainDecimal) => {
+  const pointIndex = plainDecimal.indexOf('.');
+  return pointIndex < 0 ? 0 : plainDecimal.length - pointIndex - 1;
+};
+
 /** Rounds in decimal, half away from zero. Never returns negative zero. */
-export const roundDecimal = (number, decimals) => Number(new Big(number).round(decimals, Big.roundHalfUp)) || 0;
+export const roundDecimal = (number, decimals) => {
+  const text = String(number);
+  const isExact = !text.includes('e') && countDecimals(text) <= decimals;
+  return Number(isExact ? text : new Big(text).round(decimals, Big.roundHalfUp)) || 0;
+};
 
 /** Writes every digit of `number`, with a point and without an exponent. */
 export const toPlainDecimal = (number) => new Big(number).toFixed();
-
-export const countDecimals = (plainDecimal) => plainDecimal.split('.')[1]?.length ?? 0;

@@ -38,9 +38,9 @@ const getLongestWordLength = (text) => text.split(/[ \n]/).reduce((longest, word
 const measureColumn = ({ field, items, totalText, localization }) => {
   let wordLength = Math.max(getLongestWordLength(field.label), totalText.length) * 1.1;
   let textLength = field.label.length;
-  for (const item of items) {
-    if (!(field.id in item.values)) continue;
-    const text = formatValue(item.values[field.id], field, localization);
+  for (const value of new Set(items.map((item) => item.values[field.id]))) {
+    if (value === undefined) continue;
+    const text = formatValue(value, field, localization);
     textLength = Math.max(textLength, text.length);
     if (text.length > wordLength) wordLength = Math.max(wordLength, getLongestWordLength(text));
   }
