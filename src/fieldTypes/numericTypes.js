@@ -6,6 +6,9 @@ import { baseType } from './baseType';
 // A value stored before the field's decimals were reduced keeps its digits.
 const countEditableDecimals = (value, field) => Math.max(field.options.decimals, countDecimals(toPlainDecimal(value)));
 
+const toNumberInput = (value, field, { decimalMark }) =>
+  new Big(value).toFixed(countEditableDecimals(value, field)).replace('.', decimalMark);
+
 /** Formats a figure of the number field `field` with its unit. */
 export const formatQuantity = (number, field, localization, decimals = field.options.decimals) => {
   const digits = localization.formatNumber(number, decimals);
@@ -26,8 +29,9 @@ export const number = {
     return decimal === null ? null : roundDecimal(decimal, field.options.decimals);
   },
   isValidValue: (value) => Math.abs(value) <= MAX_NUMBER_MAGNITUDE,
-  toInput: (value, field, { decimalMark }) =>
-    new Big(value).toFixed(countEditableDecimals(value, field)).replace('.', decimalMark),
+  toInput: toNumberInput,
+  // "3.500" could be read back as 3500, and "3.5000" cannot.
+  toCsvText: (value, field, localization) => toNumberInput(value, field, localization).replace(/[.,]\d{3}$/, '$&0'),
   formatValue: formatQuantity,
   toWorkbookCell: (value, field) => ({ value, format: (0).toFixed(field.options.decimals) }),
 };

@@ -7,8 +7,9 @@ import { getCellText, isTypedNumber } from './cells';
 
 const PLACEHOLDER =
   /^(n\/?a|n\.a\.|#n\/a|#nv|null|nan|none|unknown|\?+|[-–—]+|0000-00(-00)?( 00:00:00)?|00[./]00[./]0000)$/i;
-const CURRENCY = '[A-Z]{0,3}\\p{Sc}|EUR|USD|GBP|CHF|CAD|AUD|NZD|JPY|SEK|NOK|DKK|PLN|CZK|kr\\.?|zł|Kč|Fr\\.';
-const MEASURE = '%|mg|g|kg|oz|lbs?|ct|mm|cm|m|km|in|ml|cl|l|min';
+const CURRENCY =
+  '[A-Z]{0,3}\\p{Sc}|EUR|USD|GBP|CHF|CAD|AUD|NZD|JPY|SEK|NOK|DKK|PLN|CZK|BRL|MXN|INR|CNY|ZAR|HUF|DM|[Ee]uros?|kr\\.?|zł|Kč|Fr\\.';
+const MEASURE = '%|mg|g|kg|oz|lbs?|pounds|inches|mm|cm|m|km|in|ml|cl|l|min';
 const LEADING_UNIT = new RegExp(`^([-+−]?)(${CURRENCY})\\s*`, 'u');
 const TRAILING_UNIT = new RegExp(`([\\d)-])\\s*(${CURRENCY}|${MEASURE})$`, 'u');
 const EXPONENT_FORM = /^-?\d(?:[.,]\d+e[-+]?|e[-+])\d\d?$/i;
@@ -16,14 +17,14 @@ const MAX_QUANTITY_LENGTH = 60;
 
 const TIME_OF_DAY =
   /(?:T|,?\s(?:at )?)\d\d?:\d\d(?::\d\d(?:[.,]\d+)?)?\s?(?:[ap]\.?m\.?)?\s?(?:Z|[A-Z]{3,4})?\s?(?:[-+]\d\d(?::?\d\d)?)?$/i;
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s/i;
-const SHORT_YEAR_DATE = /^(\d\d?\/\d\d?\/|\d\d\.\d\d\.|\d\d?[- ]\p{L}{3,}\.?[- ])(\d\d)$/u;
+const WEEKDAY = /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?|\p{L}+\.?,|[a-z]+di|dimanche)\s/iu;
+const SHORT_YEAR_DATE = /^(\d\d?[./-]\d\d?[./-]|\d\d?[- ]\p{L}{3,}\.?[- ])(\d\d)$/u;
 
-const normalizeSign = (digits) =>
-  digits
-    .replace(/[.,][-–]+$/, '')
-    .replace(/^\((.+)\)$/, '-$1')
-    .replace(/^(\d.*)-$/, '-$1');
+/** Reads the accounting forms "(5.00)" and "5.00-" as negative. Not "(1922)" or "1999-", which are more often years. */
+const normalizeSign = (digits) => {
+  const text = digits.replace(/[.,][-–]+$/, '');
+  return /^\(?\d+[)-]$/.test(text) ? text : text.replace(/^\((.+)\)$/, '-$1').replace(/^(\d.*)-$/, '-$1');
+};
 
 /** Separates a cell such as "-$1,200" or "12,50 €" into `{ digits, unit }`. `knownUnit` is recognised whatever it is. */
 export const splitQuantity = (cell, decimalMark, knownUnit) => {
@@ -39,6 +40,8 @@ export const splitQuantity = (cell, decimalMark, knownUnit) => {
   return { digits: normalizeSign(text.replace(pattern, '$1')), unit: pattern.exec(text)?.[2] ?? '' };
 };
 
+const treatZeroAsBlank = (cell) => getCellText(cell).replace(/^0+([.,]0+)?$/, '');
+
 const CURRENCY_SIGNS = new Map([
   ['EUR', '€'],
   ['USD', '$'],
@@ -49,13 +52,18 @@ const toUnitKey = (unit) => CURRENCY_SIGNS.get(unit) ?? unit;
 
 /** An amount in another unit than the field's keeps that unit, so it fails to parse and is kept as text. */
 const normalizeNumber = (cell, field, { decimalMark }) => {
+  if (field.isZeroBlank && !treatZeroAsBlank(cell)) return '';
   const expectedUnit = field.options.unit;
   const { digits, unit } = splitQuantity(cell, decimalMark, expectedUnit);
   const isExpectedUnit = !unit || toUnitKey(unit) === toUnitKey(expectedUnit);
   return isExpectedUnit && digits ? digits : getCellText(cell);
 };
 
-const removeTimeOfDay = (cell) => getCellText(cell).replace(WEEKDAY, '').replace(TIME_OF_DAY, '');
+const removeTimeOfDay = (cell) =>
+  getCellText(cell)
+    .replace(/^\[(.*)\]$/, '$1')
+    .replace(WEEKDAY, '')
+    .replace(TIME_OF_DAY, '');
 
 export const hasShortYear = (cell) => SHORT_YEAR_DATE.test(removeTimeOfDay(cell));
 
@@ -69,8 +77,6 @@ const normalizeDate = (cell) =>
   removeTimeOfDay(cell)
     .replace(SHORT_YEAR_DATE, (match, dayAndMonth, year) => dayAndMonth + expandShortYear(year))
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
-
-const treatZeroAsBlank = (cell) => getCellText(cell).replace(/^0+([.,]0+)?$/, '');
 
 const NORMALIZERS = { number: normalizeNumber, date: normalizeDate, year: treatZeroAsBlank, stars: treatZeroAsBlank };
 

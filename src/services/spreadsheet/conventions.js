@@ -12,7 +12,10 @@ const MIN_MAJORITY_SHARE = 0.95;
 /** Like readCell, but a number that is valid only with the other decimal mark reads as null. */
 const readCellStrictly = (cell, field, conventions) => {
   const { value, input } = readCell(cell, field, conventions);
-  return typeof value === 'number' && parseDecimalStrictly(input, conventions.decimalMark) === null ? null : value;
+  // An ordinal such as "1." says nothing about the decimal mark.
+  return typeof value === 'number' && parseDecimalStrictly(input.replace(/\.$/, ''), conventions.decimalMark) === null
+    ? null
+    : value;
 };
 
 /**

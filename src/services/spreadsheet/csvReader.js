@@ -1,12 +1,13 @@
 import countBy from 'lodash/countBy';
-import escapeRegExp from 'lodash/escapeRegExp';
 import maxBy from 'lodash/maxBy';
 import Papa from 'papaparse';
 import { MAX_IMPORT_ROW_COUNT } from '../../constants/limits';
 import { UserError } from '../../utils/errors';
 import { cleanText } from '../../utils/text';
 import { removeFormulaGuard } from './formulaGuard';
+import { isHeaderWord } from './headerHints';
 import { HEADER_SEARCH_ROW_COUNT } from './headerRow';
+import { repairQuotes } from './quoteRepair';
 
 // On a tie the earlier one wins: text often contains commas, and rarely tabs.
 const DELIMITERS = ['\t', ';', '|', ','];
@@ -17,50 +18,22 @@ const CHUNK_LENGTH = 256 * 1024;
 
 const countDelimiters = (text, delimiter) => text.split(delimiter).length - 1;
 
-const getSampleLines = (text) => text.split('\n', SAMPLE_LINE_COUNT).filter((line) => line.trim());
-
 /** The delimiter that occurs equally often, outside quotes, in the most lines. A single column gets the tab. */
 const detectDelimiter = (text) => {
   const unquoted = text.slice(0, SAMPLE_LENGTH).replace(/(^|[\t;|,]) *"[^"]*(?:""[^"]*)*"(?= *(?:[\t;|,]|$))/gm, '$1x');
-  const lines = getSampleLines(unquoted);
+  const lines = unquoted.split('\n', SAMPLE_LINE_COUNT).filter((line) => line.trim());
   const candidates = DELIMITERS.map((delimiter) => {
     const counts = lines.map((line) => countDelimiters(line, delimiter)).filter(Boolean);
     const [usualCount = 0, lineCount = 0] = maxBy(Object.entries(countBy(counts)), 1) ?? [];
     const isPlausible =
       counts.length > lines.length / 2 || lines[0]?.includes(delimiter) || (lineCount > 1 && usualCount > 1);
+    // Under a lone header such as "Price" or "Author", one comma a line is part of the value.
+    const isPartOfValue =
+      delimiter === ',' && Number(usualCount) === 1 && !lines[0].includes(',') && isHeaderWord(lines[0]);
     // The column count only breaks ties.
-    return { delimiter, score: isPlausible ? lineCount + counts.length + usualCount / 1000 : 0 };
+    return { delimiter, score: isPlausible && !isPartOfValue ? lineCount + counts.length + usualCount / 1000 : 0 };
   });
   return maxBy(candidates, 'score').delimiter;
-};
-
-/**
- * Rewrites the cells that start with a quote into standard form. A quote opens a quoted cell only when its closing
- * quote ends a cell and the content is not a run of whole rows. Otherwise it is an ordinary character.
- */
-const standardizeQuotes = (text, delimiter) => {
-  const lineWidths = getSampleLines(text.slice(0, SAMPLE_LENGTH)).map((line) => countDelimiters(line, delimiter));
-  const usualWidth = Number(maxBy(Object.entries(countBy(lineWidths)), 1)[0]);
-  const separator = escapeRegExp(delimiter);
-  const pattern = new RegExp(
-    `(^|[${separator}\\n]) *(?:("[^"]*(?:""[^"]*)*") *(?=[${separator}\\n]|$)|("[^${separator}\\n]*))`,
-    'g',
-  );
-  const quoteCell = (cell) => `"${cell.replaceAll('"', '""')}"`;
-
-  let hasBareQuotes = delimiter === '\t' && usualWidth > 0 && lineWidths.every((width) => width === usualWidth);
-  for (const [, , , bareCell] of text.matchAll(pattern)) hasBareQuotes ||= Boolean(bareCell);
-
-  const spansCells = (quoted) =>
-    delimiter === '\t'
-      ? quoted.includes('\t')
-      : quoted.includes('\n') && countDelimiters(quoted, delimiter) >= usualWidth;
-  return text.replace(pattern, (match, lead, quotedCell, bareCell) => {
-    if (bareCell) return lead + quoteCell(bareCell);
-    if (hasBareQuotes && spansCells(quotedCell))
-      return lead + quotedCell.replace(new RegExp(`[^${separator}\\n]+`, 'g'), quoteCell);
-    return lead + quotedCell;
-  });
 };
 
 const parseRows = (text, delimiter, job) =>
@@ -104,5 +77,6 @@ export const readCsvRows = async (rawText, job) => {
   const body = separatorLine ? text.slice(separatorLine[0].length) : text;
   if (!body.trim()) return [];
   const delimiter = separatorLine?.[1] ?? detectDelimiter(body);
-  return parseRows(body.includes('"') ? standardizeQuotes(body, delimiter) : body, delimiter, job);
+  const standardText = body.includes('"') ? await repairQuotes(body, delimiter, job.createPhase(0, 0.4)) : body;
+  return parseRows(standardText, delimiter, job.createPhase(0.4, 1));
 };

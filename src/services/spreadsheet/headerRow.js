@@ -1,4 +1,6 @@
+import maxBy from 'lodash/maxBy';
 import { getCellText } from './cells';
+import { hasHeaderWord, isHeaderWord } from './headerHints';
 
 export const HEADER_SEARCH_ROW_COUNT = 30;
 const SAMPLE_ROW_COUNT = 100;
@@ -9,12 +11,15 @@ const countFilledCells = (row) => row.filter(Boolean).length;
 const classifyCell = (cell = '') => {
   const text = getCellText(cell);
   if (!text) return 'blank';
+  if (/^(https?:\/\/|\S+@\S+$)/.test(text)) return 'address';
+  if (/^(yes|no|true|false)$/i.test(text)) return 'boolean';
   if (/^[12]\d{3}$/.test(text)) return 'year';
   if (/^\d{1,4}([./-])\d\d?\1\d{1,4}\b/.test(text)) return 'date';
   return /^[-+\p{Sc}\s]*\d[\d.,\s]*[\p{Sc}%]?$/u.test(text) ? 'number' : 'label';
 };
 
-const countDataCells = (row) => row.filter((cell) => !['blank', 'label'].includes(classifyCell(cell))).length;
+const countDataCells = (row) =>
+  row.filter((cell) => !['blank', 'label', 'boolean'].includes(classifyCell(cell))).length;
 
 const getMedianWidth = (rows) =>
   rows.map(({ width }) => width).sort((a, b) => a - b)[Math.floor((rows.length - 1) / 2)] ?? 0;
@@ -36,12 +41,25 @@ export const findFirstTableRow = (rows) => {
       width < candidate.width && (width <= candidate.width / 2 || dataCellCount > 0 || followsBlankRow);
     return isLabelRow && sample.slice(0, position).every(isTitleRow);
   };
-  const header = sample.slice(0, HEADER_SEARCH_ROW_COUNT).find(isHeaderAt);
-  return (header ?? sample.find(({ width }) => width > getMedianWidth(sample) / 2))?.index ?? -1;
+  const header =
+    sample.slice(0, HEADER_SEARCH_ROW_COUNT).find(isHeaderAt) ??
+    sample.find(({ width }) => width > getMedianWidth(sample) / 2);
+  if (!header) return -1;
+
+  // Known header words outweigh shape: a header may leave columns unnamed, or stand under a row of group names.
+  const nearbyRows = sample
+    .slice(0, sample.indexOf(header) + 2)
+    .filter(({ index, width }) => index <= header.index || width > header.width);
+  const countHeaderWords = ({ index }) => rows[index].filter((cell) => hasHeaderWord(getCellText(cell))).length;
+  const wordedRows = nearbyRows.filter(
+    (row) => row === header || (!row.dataCellCount && countHeaderWords(row) >= Math.max(2, row.width / 2)),
+  );
+  return maxBy(wordedRows.reverse(), countHeaderWords).index;
 };
 
-/** True when `row` has a number, year or date at the top of a column of the same. */
+/** True when `row` has no header word, and has a number, date or the like at the top of a column of the same. */
 export const looksLikeDataRow = (row, rowsBelow) =>
+  !row.some((cell) => classifyCell(cell) === 'label' && isHeaderWord(getCellText(cell))) &&
   row.some((cell, columnIndex) => {
     const cellClass = classifyCell(cell);
     const classesBelow = rowsBelow

@@ -38,7 +38,7 @@ export const listRowNotices = (table, t) =>
     !table.hasHeader && t('import.notices.noHeader'),
     table.blankRowCount && t('import.notices.blankRows', { count: table.blankRowCount }),
     table.repeatedHeaderCount && t('import.notices.repeatedHeaders', { count: table.repeatedHeaderCount }),
-    table.hasTotalRow && t('import.notices.totalRow'),
+    table.omittedTotalCount && t('import.notices.totalRows', { count: table.omittedTotalCount }),
   ]);
 
 /** Returns `{ title, message, choices }`, where each choice has a `value`, a `reading` and a `caption`. */

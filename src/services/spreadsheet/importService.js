@@ -27,13 +27,18 @@ export const createImportService = ({ device, database, getLocalization }) => {
     const byteCount = await device.files.getFileSize(file.uri);
     if (byteCount > MAX_CSV_BYTES)
       throw new UserError('import.errors.fileTooLarge', { size: MAX_CSV_BYTES / MEGABYTE });
-    const { rows, question } = await readRows(await device.files.readBytes(file.uri), answers, job.createPhase(0, 0.4));
-    if (question) return { question };
-    const table = await buildTable(rows, answers.hasHeader, job.createPhase(0.4, 0.6));
-    const plan = await proposePlan(
-      { table, fileName: file.name, collection, t: getLocalization().t },
-      job.createPhase(0.6, 1),
+    const { question, ...sheet } = await readRows(
+      await device.files.readBytes(file.uri),
+      answers,
+      job.createPhase(0, 0.4),
     );
+    if (question) return { question };
+    const { t } = getLocalization();
+    const table = await buildTable(
+      { ...sheet, answers, fields: collection?.fields ?? [], t },
+      job.createPhase(0.4, 0.6),
+    );
+    const plan = await proposePlan({ table, fileName: file.name, collection, t }, job.createPhase(0.6, 1));
     return { table, plan };
   };
 

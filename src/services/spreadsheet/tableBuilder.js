@@ -4,36 +4,17 @@ import { MAX_FIELD_COUNT, MAX_IMPORT_ROW_COUNT } from '../../constants/limits';
 import { isTooLong } from '../../fieldTypes/values';
 import { UserError } from '../../utils/errors';
 import { processInPhases } from '../../utils/job';
-import { parseDecimal } from '../../utils/numberText';
-import { foldForSearch } from '../../utils/text';
-import { splitQuantity } from './cellNormalizers';
+import { toLabelKey } from '../structureSchemas';
+import { appendAnnotationColumns } from './annotationColumns';
 import { getCellText, isTypedNumber } from './cells';
 import { findFirstTableRow, looksLikeDataRow } from './headerRow';
+import { findTotalRows } from './totalRows';
 
 // Blank columns start skipped, so a file may have more columns than a collection has fields.
 const MAX_COLUMN_COUNT = 5 * MAX_FIELD_COUNT;
-const TOTAL_LABEL = /^(grand )?(totals?|sum|summe|gesamt\w*|somme|suma):?$/;
 
 const isBlankRow = (row) =>
   row.every((cell) => !cell) || (row.length > 1 && row.every((cell) => /^[-=_]{3,}$/.test(cell)));
-
-const readAmount = (cell, decimalMark) =>
-  Number(cell && parseDecimal(splitQuantity(cell, decimalMark).digits, decimalMark));
-
-/** A last row labelled "Total" is a sum only when one of its numbers is the sum of its column. */
-const endsInTotalRow = (rows) => {
-  const lastRow = rows.at(-1);
-  if (rows.length < 3 || !TOTAL_LABEL.test(foldForSearch(getCellText(lastRow.find(Boolean))))) return false;
-  const isColumnSum = (cell, columnIndex) =>
-    ['.', ','].some((decimalMark) => {
-      const total = readAmount(cell, decimalMark);
-      return (
-        total !== 0 &&
-        Math.abs(total - sumBy(rows.slice(0, -1), (row) => readAmount(row[columnIndex] ?? '', decimalMark))) < 0.011
-      );
-    });
-  return lastRow.some(isColumnSum);
-};
 
 /** `entries` lists the distinct filled cells as `{ cell, count }`, in order of first appearance. */
 const buildColumn = (rows, index, header) => {
@@ -53,30 +34,31 @@ const buildColumn = (rows, index, header) => {
 
 /**
  * Finds the header and the data rows among `allRows`. Every other row is counted in the result.
- * `hasHeader` overrides the guess of whether the first row holds labels.
+ * `answers.hasHeader` and `answers.keepsTotals` override the guesses. `fields` are those of the target collection.
  */
-export const buildTable = async (allRows, hasHeader, job) => {
+export const buildTable = async ({ rows: allRows, annotationsByRow, answers, fields, t }, job) => {
   const firstIndex = findFirstTableRow(allRows);
   if (firstIndex < 0) throw new UserError('import.errors.noRows');
   const titleRows = allRows.slice(0, firstIndex).filter((row) => !isBlankRow(row));
   const [firstRow = [], ...laterRows] = allRows.slice(firstIndex).filter((row) => !isBlankRow(row));
 
-  const usesHeader = hasHeader ?? !looksLikeDataRow(firstRow, laterRows);
+  const namesField = (cell) => fields.some(({ label }) => toLabelKey(label) === toLabelKey(getCellText(cell)));
+  const usesHeader = answers.hasHeader ?? (firstRow.some(namesField) || !looksLikeDataRow(firstRow, laterRows));
   const header = usesHeader ? firstRow : [];
   const isRepeatedHeader = (row) =>
     header.length > 1 && row.length === header.length && row.every((cell, index) => cell === header[index]);
   const bodyRows = usesHeader ? laterRows : [firstRow, ...laterRows];
-  const rows = bodyRows.filter((row) => !isRepeatedHeader(row));
-  const repeatedHeaderCount = bodyRows.length - rows.length;
-  const hasTotalRow = endsInTotalRow(rows);
-  if (hasTotalRow) rows.pop();
+  const dataRows = bodyRows.filter((row) => !isRepeatedHeader(row));
+  const totalRows = findTotalRows(dataRows);
+  const rows = answers.keepsTotals ? dataRows : dataRows.filter((row) => !totalRows.has(row));
   if (!rows.length) throw new UserError('import.errors.noRows');
   if (rows.length > MAX_IMPORT_ROW_COUNT) throw new UserError('import.errors.tooManyRows');
 
-  const columnCount = rows.reduce(
+  const ownColumnCount = rows.reduce(
     (count, row) => Math.max(count, row.findLastIndex(Boolean) + 1),
     header.findLastIndex(Boolean) + 1,
   );
+  const columnCount = appendAnnotationColumns({ header, rows, columnCount: ownColumnCount, annotationsByRow, t });
   if (columnCount > MAX_COLUMN_COUNT) throw new UserError('import.errors.tooManyColumns');
   const columns = await processInPhases(range(columnCount), job, (index) => buildColumn(rows, index, header));
   if (columns.filter(({ filledCount }) => filledCount > 0).length > MAX_FIELD_COUNT)
@@ -88,7 +70,8 @@ export const buildTable = async (allRows, hasHeader, job) => {
     hasHeader: usesHeader,
     titleLines: titleRows.map((row) => row.filter(Boolean).map(getCellText).join(' ')),
     blankRowCount: allRows.length - titleRows.length - laterRows.length - 1,
-    repeatedHeaderCount,
-    hasTotalRow,
+    repeatedHeaderCount: bodyRows.length - dataRows.length,
+    hasTotalRows: totalRows.size > 0,
+    omittedTotalCount: dataRows.length - rows.length,
   };
 };

@@ -4,7 +4,7 @@ import { DEFAULT_STARS, MAX_DECIMALS, MAX_STARS } from '../../constants/limits';
 import { applyDefaultOptions, FIELD_TYPES } from '../../fieldTypes';
 import { readCell, splitQuantity } from './cellNormalizers';
 import { getCellText } from './cells';
-import { readHeaderHints, splitHeaderWords } from './headerHints';
+import { isHeaderWord, readHeaderHints, splitHeaderWords } from './headerHints';
 
 const MAX_MISFIT_SHARE = 0.05;
 const MIN_UNHINTED_YEAR = 1450;
@@ -38,18 +38,23 @@ const WIDEST_OPTIONS = { decimals: () => MAX_DECIMALS, unit: detectUnit, maxStar
 /** A field of `type` whose options accept as much of the column as possible. */
 export const createTrialField = (column, type) => {
   const optionNames = Object.keys(applyDefaultOptions(type));
-  return { type, options: Object.fromEntries(optionNames.map((name) => [name, WIDEST_OPTIONS[name](column)])) };
+  const options = Object.fromEntries(optionNames.map((name) => [name, WIDEST_OPTIONS[name](column)]));
+  // Half stars become a number field, where 0 still means "not rated".
+  const hints = readHeaderHints(column.header);
+  return {
+    type,
+    options,
+    isZeroBlank: hints.rating && !hints.quantity && !hasCellMatching(column, /^(-|(?!10\b)\d\d)/),
+  };
 };
 
-/** The values of the column as `type`, or null when more than 5% of its filled cells do not fit. */
-const tryReadColumn = (column, type) => {
-  const field = createTrialField(column, type);
+/** The values of the column as `field`, or null when more than 5% of its filled cells do not fit. */
+const tryReadColumn = (column, field, conventions) => {
   const values = [];
   let misfitCount = 0;
   let valueCount = 0;
   for (const { cell, count } of column.entries) {
-    const first = readCell(cell, field, TRIAL_CONVENTIONS[0]);
-    const { value, isMisfit } = first.isMisfit ? readCell(cell, field, TRIAL_CONVENTIONS[1]) : first;
+    const { value, isMisfit } = readCell(cell, field, conventions);
     if (isMisfit) misfitCount += count;
     if (misfitCount > column.filledCount * MAX_MISFIT_SHARE) return null;
     if (value === null) continue;
@@ -61,7 +66,7 @@ const tryReadColumn = (column, type) => {
 
 const isIdentifierColumn = (column, hints) =>
   (hints.identifier && !hints.year && !hints.date) ||
-  hasCellMatching(column, /^0+[1-9]\d*$/) ||
+  hasCellMatching(column, /^0+[1-9][\d.]*$/) ||
   getMatchShare(column, (text) => /^\d{10,}$/.test(text)) > (hints.quantity ? 1 : 0.5);
 
 const isUnhintedYear = (year) => year >= MIN_UNHINTED_YEAR && year <= MAX_UNHINTED_YEAR;
@@ -74,10 +79,12 @@ const TYPE_RULES = [
   {
     type: 'boolean',
     // A column of only 0 and 1 is a count, and one of only "N" a code, unless the header says otherwise.
-    isCandidate: ({ column, hints }) => (hints.flag && !hints.quantity) || hasCellMatching(column, /^(?![01nj]$)/i),
-    acceptsValues: (values, { column, hints }) =>
-      values.length > 0 &&
-      (hints.flag || !hasCellMatching(column, /^[01]$/) || hasCellMatching(column, /^(yes|true)$/i)),
+    isCandidate: ({ column, hints }) => {
+      const hasBooleanWord = column.entries.some(
+        ({ cell }) => /^(?![01nj]$).{1,9}$/i.test(cell) && FIELD_TYPES.boolean.parseInput(cell) !== null,
+      );
+      return (hasBooleanWord || (hints.flag && !hints.quantity)) && !hasCellMatching(column, /^([2-9]|\d{2,})$/);
+    },
   },
   {
     type: 'rating',
@@ -93,15 +100,19 @@ const TYPE_RULES = [
   },
   {
     type: 'date',
-    isCandidate: ({ column, hints }) => hints.date || (!hints.identifier && !hasCellMatching(column, /^\d{8}$/)),
+    // "20240314" and "1.2.10" are more often codes than dates.
+    isCandidate: ({ column, hints }) =>
+      hints.date || (!hints.identifier && !hasCellMatching(column, /^(\d{8}|\d\d?\.\d\.\d\d|\d\d?-\d\d?-\d\d)$/)),
   },
-  // "1412.10" is more often a price, and "1921-1" a set number, than a month.
   {
     type: 'month',
+    // "1412.10" is more often a price, "1921-1" a set number and "1/2000" a scale than a month.
     isCandidate: ({ column, hints }) =>
       hints.month ||
       hints.date ||
-      (!hints.identifier && !hasCellMatching(column, /^\d{4}([.,]\d+|-\d)$|^[1-9][.,]\d{4}$/)),
+      (!hints.identifier &&
+        !hasCellMatching(column, /^\d{4}([.,]\d+|-\d)$|^[1-9][.,]\d{4}$/) &&
+        getMatchShare(column, (text) => /^\d+\/\d\d[05]0$/.test(text)) < 0.5),
   },
   { type: 'number', isCandidate: ({ isIdentifier }) => !isIdentifier },
   { type: 'color' },
@@ -120,10 +131,13 @@ export const inferColumnType = (column) => {
   if (!column.filledCount) return 'text';
   const hints = readHeaderHints(column.header);
   // "1984" and "2001" are titles.
-  if (hints.title && splitHeaderWords(column.header).length === 1) return 'text';
+  if (isHeaderWord(column.header) && (hints.title || hints.name)) return 'text';
   const context = { column, hints, isIdentifier: isIdentifierColumn(column, hints) };
   const rule = TYPE_RULES.find(({ type, isCandidate = () => true, acceptsValues = (values) => values.length > 0 }) => {
-    const values = isCandidate(context) && tryReadColumn(column, type);
+    if (!isCandidate(context)) return false;
+    const field = createTrialField(column, type);
+    const values =
+      tryReadColumn(column, field, TRIAL_CONVENTIONS[0]) ?? tryReadColumn(column, field, TRIAL_CONVENTIONS[1]);
     return values && acceptsValues(values, context);
   });
   return rule?.type ?? inferTextType(context);
