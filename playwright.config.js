@@ -18,5 +18,5 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },
-  webServer: { command: `sirv dev/dist --host 127.0.0.1 --port ${PORT} --quiet`, port: PORT },
+  webServer: { command: `sirv dev/dist --host 127.0.0.1 --port ${PORT} --maxage 3600 --quiet`, port: PORT },
 });

@@ -1,3 +1,11 @@
+// Inputs draw their own focus state. A covered screen keeps its layout, as on a phone, or its list loses its position.
+const STYLESHEET = `
+  input, textarea { outline: none }
+  select { padding: 0 10px }
+  button { text-align: start }
+  [aria-hidden=true][style*='display: none'] { display: flex !important; visibility: hidden }
+`;
+
 let isDragging = false;
 
 const setDragging = (value) => {
@@ -35,8 +43,7 @@ export const emulatePhoneInput = () => {
   const controlSelector = 'button, [role=radio], [role=checkbox], [role=switch]';
   document.addEventListener('mousedown', (event) => event.target.closest(controlSelector) && event.preventDefault());
 
-  // Inputs draw their own focus state.
   const style = document.createElement('style');
-  style.textContent = 'input, textarea { outline: none } select { padding: 0 10px } button { text-align: start }';
+  style.textContent = STYLESHEET;
   document.head.append(style);
 };

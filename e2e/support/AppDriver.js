@@ -28,8 +28,8 @@ export class AppDriver {
     return this.page.getByRole('listitem').filter({ has: this.page.getByText(label, { exact: true }) });
   }
 
-  /** The titles of the drawn list rows, in screen order. Rows are recycled, so DOM order differs. */
-  getItemTitles() {
+  /** The accessible names of the drawn list rows, in screen order. Rows are recycled, so DOM order differs. */
+  getItemLabels() {
     return this.page
       .getByTestId('item-list')
       .locator('[aria-label]')
@@ -37,15 +37,31 @@ export class AppDriver {
       .evaluateAll((rows) =>
         rows
           .filter((row) => row.ariaLabel)
-          .map((row) => ({ title: row.ariaLabel.split(', ')[0], box: row.getBoundingClientRect() }))
+          .map((row) => ({ label: row.ariaLabel, box: row.getBoundingClientRect() }))
           .sort((a, b) => a.box.top - b.box.top || a.box.left - b.box.left)
-          .map(({ title }) => title),
+          .map(({ label }) => label),
       );
+  }
+
+  async getItemTitles() {
+    return (await this.getItemLabels()).map((label) => label.split(', ')[0]);
   }
 
   async openApp(query = '') {
     await this.page.goto(`/${query}`);
     await this.getButton('New collection').waitFor({ timeout: 30_000 });
+  }
+
+  /** Closes the app and deletes its database and photos, as uninstalling does. */
+  async deleteAppData() {
+    await this.page.goto('/metadata.json');
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Storage.clearDataForOrigin', {
+      origin: new URL(this.page.url()).origin,
+      storageTypes: 'file_systems',
+    });
+    await session.send('Page.resetNavigationHistory');
+    await session.detach();
   }
 
   tapButton(name) {
@@ -115,9 +131,10 @@ export class AppDriver {
     await this.pickFile(() => this.tapButton('Choose a backup file'), file);
   }
 
-  /** From Home, replaces all data with the backup `file`. */
+  /** From the empty Home screen, restores the backup `file`. */
   async restoreBackup(file) {
-    await this.chooseBackupFile(file);
+    await this.tapButton('Restore a backup');
+    await this.pickFile(() => this.tapButton('Choose a backup file'), file);
     await this.tapButton(/^Replace all /);
     await this.tapButton('Replace all');
     await this.getButton('New collection').waitFor();

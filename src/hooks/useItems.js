@@ -6,7 +6,7 @@ import { buildQueryKey } from './queryKeys';
 
 const PAGE_SIZE = 24;
 // A page outlives its rows briefly: long enough for a prefetch to be used, short enough to keep memory flat.
-const PAGE_CACHE_TIME_MS = 5000;
+const PAGE_CACHE_TIME_MS = 2000;
 
 const buildPageQuery = (services, collection, itemIds, pageIndex) => {
   const pageIds = itemIds.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE);

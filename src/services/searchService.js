@@ -15,13 +15,15 @@ const SUGGESTION_COUNT = 8;
 const TIE_CANDIDATE_COUNT = 50;
 const HITS_PER_COLLECTION = 5;
 const EXCERPT_WORD_COUNT = 16;
+const MAX_EXCERPT_LEAD_LENGTH = 14;
 const MAX_SIMILAR_ITEM_COUNT = 3;
 
 /** The part of `text` from shortly before its first match, so that the match shows on one line. */
 const buildExcerpt = (text, words) => {
   const tokens = text.split(/\s+/);
   const matchIndex = tokens.findIndex((token) => words.some((word) => foldForSearch(token).includes(word)));
-  const startIndex = Math.max(matchIndex - 1, 0);
+  const isNearStart = tokens.slice(0, matchIndex).join(' ').length <= MAX_EXCERPT_LEAD_LENGTH;
+  const startIndex = isNearStart ? 0 : matchIndex - 1;
   return (startIndex ? '…' : '') + tokens.slice(startIndex, startIndex + EXCERPT_WORD_COUNT).join(' ');
 };
 

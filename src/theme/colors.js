@@ -56,7 +56,7 @@ export const blendColors = (color, background, opacity) => {
 
 export const createColors = (accent, isDark) => {
   const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
-  const accentTint = blendColors(getReadableColor(accent, palette.card), palette.card, isDark ? 0.2 : 0.13);
+  const accentTint = blendColors(getReadableColor(accent, palette.card), palette.card, isDark ? 0.13 : 0.11);
   const accentText = getReadableColor(getReadableColor(accent, accentTint), palette.input);
   // A black button on the dark sheet, or a white one on the light sheet, would have no visible edge.
   const accentFill = colord(accent).contrast(palette.card) < 1.5 ? accentText : accent;

@@ -105,7 +105,7 @@ const parseValue = (record) => {
   if (!isIdentifier(record?.itemId)) throw createRecordError('values', 'itemId');
   if (!isIdentifier(record.fieldId)) throw createRecordError('values', 'fieldId');
   // JSON.stringify would stage an overflowed number as null.
-  if (!isNil(record.num) && !Number.isFinite(record.num)) throw createRecordError('values', 'num');
+  if (typeof record.num === 'number' && !Number.isFinite(record.num)) throw createRecordError('values', 'num');
   const contents = [normalizeValue(record.text), record.num, record.bool].filter((content) => !isNil(content));
   if (contents.length > 1) throw createRecordError('values', 'text, num, bool');
   return { itemUuid: record.itemId, fieldUuid: record.fieldId, value: contents[0] ?? null };

@@ -31,9 +31,9 @@ const createRowReaders = (delimiter) => {
 
     /** The ways to read one line whose quotes are not standard, most likely first. */
     listLineReadings: (line) => [
+      ...(line.includes('\\"') ? [readRow(standardCell, line.replaceAll('\\"', '""'), 0)?.cells ?? []] : []),
       // A quote closes its cell only before a delimiter.
       readRow(lenientCell, line, 0).cells,
-      ...(line.includes('\\"') ? [readRow(standardCell, line.replaceAll('\\"', '""'), 0)?.cells ?? []] : []),
       line.split(delimiter),
     ],
   };
@@ -67,7 +67,7 @@ export const repairQuotes = async (text, delimiter, job) => {
   const readCellRows = ({ source, cells }) => {
     if (!cells) return [findFittingReading(source) ?? listLineReadings(source)[0]];
     // Two stray quotes can pair up into a valid quoted cell. On one line that is likely only with tabs: text has none.
-    const isSuspect = cells.length !== usualWidth && (delimiter === '\t' || source.includes('\n'));
+    const isSuspect = cells.length !== usualWidth && (delimiter === '\t' || /\n|\\"/.test(source));
     const lineReadings = isSuspect ? source.split('\n').map(findFittingReading) : [];
     return isSuspect && lineReadings.every(Boolean) ? lineReadings : [cells];
   };

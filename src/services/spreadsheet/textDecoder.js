@@ -2,7 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import uniqBy from 'lodash/uniqBy';
 import { UserError } from '../../utils/errors';
 
-const OFFERED_ENCODINGS = [
+export const OFFERED_ENCODINGS = [
   'windows-1252',
   'macintosh',
   'windows-1250',
