@@ -53,7 +53,7 @@ const OFFLINE_MESSAGE = 'The app has no network code.';
 const HERMES_MESSAGE = 'Missing or too slow on Hermes.';
 
 module.exports = defineConfig([
-  { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/', 'bench/.cache/'] },
+  { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/'] },
   expoConfig,
   {
     rules: {

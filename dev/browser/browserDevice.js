@@ -52,11 +52,11 @@ export const createBrowserDevice = async ({ deniedPermissions }) => {
       },
       pickDirectory: async () => ({ receiveFile: (uri) => downloadFile(files, uri) }),
     },
-    printing: { createPdf: async ({ html }) => URL.createObjectURL(new Blob([html])) },
+    printing: { createPdf: async (printJob) => URL.createObjectURL(new Blob([JSON.stringify(printJob)])) },
     sharing: {
       shareFile: async ({ uri, mimeType, fileName }) =>
         mimeType === 'application/pdf'
-          ? showPrintPreview(await (await files.readBlob(uri)).text(), fileName)
+          ? showPrintPreview(JSON.parse(await (await files.readBlob(uri)).text()), fileName)
           : downloadFile(files, uri),
     },
     links: {

@@ -1,24 +1,18 @@
+import chunk from 'lodash/chunk';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
-import { usePalette } from '../../context/AccentContext';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useLocalization } from '../../context/PreferencesContext';
-import { textStyles } from '../../theme';
-import AppText from '../AppText/AppText';
-import Touchable from '../Touchable/Touchable';
+import ColumnGroup from './ColumnGroup';
 
-const PLOT_HEIGHT = 96;
-const MIN_BAR_HEIGHT = 2;
-const MAX_BAR_WIDTH = 64;
-const BAR_GAP = 4;
 const DIGIT_WIDTH = 7.6;
+// Columns are drawn in groups as they scroll into view, since a field can have hundreds of different years.
+const COLUMNS_PER_GROUP = 20;
 
 /**
  * Vertical bars that scroll sideways when their labels do not fit. Each of `columns` is `{ count, label, bucketProps }`.
- * Full-height buttons over the chart carry the text, so that a short bar is as easy to tap as a tall one.
+ * `footer` is for a chart of one group.
  */
 const ColumnChart = ({ columns, footer }) => {
-  const palette = usePalette();
   const { formatNumber } = useLocalization();
   const { fontScale } = useWindowDimensions();
   const [availableWidth, setAvailableWidth] = useState(0);
@@ -26,74 +20,24 @@ const ColumnChart = ({ columns, footer }) => {
   const maxCount = Math.max(...columns.map(({ count }) => count));
   const longestText = Math.max(formatNumber(maxCount).length, ...columns.map(({ label = '' }) => label.length + 1));
   const columnWidth = Math.max(availableWidth / columns.length, longestText * DIGIT_WIDTH * fontScale);
-  const barWidth = Math.min(columnWidth - BAR_GAP, MAX_BAR_WIDTH);
-  const countHeight = textStyles.footnote.lineHeight * fontScale;
-  const getBarHeight = (count) => (count ? Math.max((count / maxCount) * PLOT_HEIGHT, MIN_BAR_HEIGHT) : 0);
+
+  const renderGroup = ({ item: group }) => (
+    <View style={{ width: columnWidth * group.length }}>
+      <ColumnGroup columns={group} columnWidth={columnWidth} maxCount={maxCount} />
+      {footer}
+    </View>
+  );
 
   return (
-    <ScrollView horizontal onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}>
-      <View style={{ width: columnWidth * columns.length }}>
-        <View aria-hidden style={[styles.plot, { top: countHeight }]}>
-          <BarChart
-            data={columns.map(({ count }) => ({ value: getBarHeight(count) }))}
-            maxValue={PLOT_HEIGHT}
-            height={PLOT_HEIGHT}
-            width={columnWidth * columns.length}
-            barWidth={barWidth}
-            spacing={columnWidth - barWidth}
-            initialSpacing={(columnWidth - barWidth) / 2}
-            endSpacing={0}
-            frontColor={palette.accentText}
-            barBorderTopLeftRadius={4}
-            barBorderTopRightRadius={4}
-            yAxisLabelWidth={0}
-            yAxisExtraHeight={0}
-            yAxisThickness={0}
-            xAxisThickness={0}
-            hideAxesAndRules
-            disableScroll
-            disablePress
-          />
-        </View>
-        <View style={styles.columns}>
-          {columns.map(({ count, label, bucketProps }, index) => (
-            <Touchable key={index} style={{ width: columnWidth }} {...bucketProps}>
-              <View
-                style={[
-                  styles.barArea,
-                  {
-                    height: countHeight + PLOT_HEIGHT + 1,
-                    paddingBottom: getBarHeight(count),
-                    borderColor: palette.divider,
-                  },
-                ]}
-              >
-                {count > 0 && (
-                  <AppText variant="footnote" color="muted" numberOfLines={1} style={styles.text}>
-                    {formatNumber(count)}
-                  </AppText>
-                )}
-              </View>
-              {label && (
-                <AppText variant="footnote" color="muted" numberOfLines={1} style={[styles.text, styles.label]}>
-                  {label}
-                </AppText>
-              )}
-            </Touchable>
-          ))}
-        </View>
-        {footer}
-      </View>
-    </ScrollView>
+    <FlatList
+      horizontal
+      data={chunk(columns, COLUMNS_PER_GROUP)}
+      renderItem={renderGroup}
+      initialNumToRender={1}
+      windowSize={5}
+      onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  plot: { position: 'absolute', left: 0, right: 0, height: PLOT_HEIGHT, overflow: 'hidden', pointerEvents: 'none' },
-  columns: { flexDirection: 'row' },
-  barArea: { justifyContent: 'flex-end', borderBottomWidth: 1 },
-  text: { textAlign: 'center' },
-  label: { marginVertical: 4 },
-});
 
 export default ColumnChart;

@@ -54,11 +54,11 @@ const ItemCard = ({ collection, item, variant = 'list', caption, isSelected, ...
         />
       )}
       <View style={isGrid ? styles.tileText : styles.rowText}>
-        <AppText variant="strong" numberOfLines={1}>
+        <AppText variant="strong" numberOfLines={2}>
           {title}
         </AppText>
         {(Boolean(caption) || summary.length > 0) && (
-          <AppText variant="caption" color="muted" numberOfLines={1}>
+          <AppText variant="caption" color="muted" numberOfLines={3}>
             {caption ?? summary}
           </AppText>
         )}

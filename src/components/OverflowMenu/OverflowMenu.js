@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.compact,
     paddingHorizontal: spacing.regular,
+    paddingVertical: spacing.small,
   },
   label: { flexShrink: 1 },
 });

@@ -87,6 +87,8 @@ const CollectionEditorScreen = () => {
         <QueryResult query={usageQuery}>
           {() => (
             <ReorderableList
+              // Mounting again returns to the top after a template is chosen.
+              key={editor.hasTemplate}
               data={fields}
               header={header}
               footer={footer}

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import AppText from '../../components/AppText/AppText';
 import { useLocalization } from '../../context/PreferencesContext';
@@ -67,4 +67,4 @@ const styles = StyleSheet.create({
   count: { paddingHorizontal: spacing.small, paddingBottom: spacing.tiny },
 });
 
-export default ItemWindow;
+export default memo(ItemWindow);

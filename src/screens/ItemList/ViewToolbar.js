@@ -41,12 +41,6 @@ const ViewToolbar = ({ collection, view, isBusy, onChange }) => {
           aria-label={t('common.labelled', { label: t('sort.title'), value: sortLabel })}
           onPress={() => setOpenSheetName('sort')}
         />
-        <Pill
-          variant="raised"
-          icon="funnel-outline"
-          label={t('filters.title')}
-          onPress={() => setOpenSheetName('filter')}
-        />
         {view.filters.map((filter) => {
           const label = describeFilter(filter, collection.fields, localization);
           const handleRemove = () => onChange({ filters: removeFilter(view.filters, filter.fieldUuid) });
@@ -61,6 +55,12 @@ const ViewToolbar = ({ collection, view, isBusy, onChange }) => {
             />
           );
         })}
+        <Pill
+          variant="raised"
+          icon="funnel-outline"
+          label={t('filters.title')}
+          onPress={() => setOpenSheetName('filter')}
+        />
         <Pill
           variant="raised"
           icon="bookmark-outline"

@@ -15,6 +15,10 @@ import { useView } from '../../hooks/useView';
 import { setFilter } from '../../services/views/viewModel';
 import { spacing } from '../../theme';
 
+/** The cards that say the least go last: the title, which rarely repeats, and then fields without any value. */
+const orderCards = (summaries, fields) =>
+  sortBy(summaries, [({ filledCount }) => filledCount === 0, ({ field }) => field.id === findTitleField(fields)?.id]);
+
 const StatisticsScreen = ({ navigation }) => {
   const { t } = useLocalization();
   const collection = useRouteCollection();
@@ -31,8 +35,7 @@ const StatisticsScreen = ({ navigation }) => {
     if (!itemCount) return <NoMatches onClear={() => updateView({ search: '', filters: [] })} />;
     return (
       <FlatList
-        // Titles rarely repeat, so their card says the least and goes last.
-        data={sortBy(summaries, ({ field }) => field.id === findTitleField(collection.fields)?.id)}
+        data={orderCards(summaries, collection.fields)}
         keyExtractor={({ field }) => field.uuid}
         renderItem={({ item: summary }) => (
           <FieldChart summary={summary} itemCount={itemCount} onSelect={handleSelect} />

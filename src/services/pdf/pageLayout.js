@@ -25,7 +25,6 @@ const TABLE_FORMATS = [
   { isLandscape: true, fontSize: 9 },
   { isLandscape: true, fontSize: 8 },
   { isLandscape: true, fontSize: 7 },
-  { isLandscape: true, fontSize: 6 },
 ];
 
 export const getPageSize = (regionCode, isLandscape = false) => {
