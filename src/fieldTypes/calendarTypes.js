@@ -1,15 +1,12 @@
-import { millisecondsInDay } from 'date-fns/constants';
-import { isIsoDate, isIsoMonth, isValidYear, parseDateText, parseMonthText } from '../utils/dateText';
+import { isIsoDate, isIsoMonth, isValidYear, parseDateText, parseMonthText, toSerialDate } from '../utils/dateText';
 import { normalizeDigits } from '../utils/numberText';
 import { baseType } from './baseType';
 
 // Excel has no earlier dates, and counts a 29 February 1900 that never was.
 const FIRST_WORKBOOK_DATE = '1900-03-01';
 
-const WORKBOOK_EPOCH = Date.UTC(1899, 11, 30);
-
 const toWorkbookDate = (isoDate, format) =>
-  isoDate >= FIRST_WORKBOOK_DATE ? { value: (Date.parse(isoDate) - WORKBOOK_EPOCH) / millisecondsInDay, format } : null;
+  isoDate >= FIRST_WORKBOOK_DATE ? { value: toSerialDate(isoDate), format } : null;
 
 /** Each calendar type adds `getYearRange(year)`: its first and last value in that year. */
 const calendarType = { ...baseType, filterKind: 'range', summaryKind: 'years', toCsvText: (value) => String(value) };

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
@@ -8,6 +9,7 @@ import { MAX_YEAR, MIN_YEAR } from '../constants/limits';
 import { normalizeDigits } from './numberText';
 import { foldForSearch } from './text';
 
+const SERIAL_DATE_EPOCH = Date.UTC(1899, 11, 30);
 const MAX_DATE_LENGTH = 50;
 const FILLER_WORDS = ['of', 'de', 'del'];
 const ORDINAL_SUFFIX = /(\d)(st|nd|rd|th|er)$/;
@@ -59,6 +61,12 @@ export const toLocalNoon = (isoDate) => {
   const [year, month, day] = splitIsoDate(isoDate);
   return new Date(year, month - 1, day, 12);
 };
+
+/** The number of days by which spreadsheets store a date. */
+export const toSerialDate = (isoDate) => (Date.parse(isoDate) - SERIAL_DATE_EPOCH) / millisecondsInDay;
+
+export const parseSerialDate = (dayCount) =>
+  new Date(SERIAL_DATE_EPOCH + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 
 const orderDateTokens = ([first, second, third], dateOrder) => {
   if (isYearToken(first)) return [first, second, third];

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
-const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+// Arabic-Indic, Persian and full-width digits. Each block starts at a multiple of 16.
+const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
 
 // Groups have three digits. Indian grouping has two digits in every group but the last.
 const buildNumberPattern = (decimalMark, groupMark) => {
@@ -14,9 +15,9 @@ const NUMBER_PATTERNS = { '.': buildNumberPattern('.', ','), ',': buildNumberPat
 /** Maps the digits and signs of other keypads to ASCII. */
 export const normalizeDigits = (text) =>
   text
-    .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace('٫', '.')
-    .replace('−', '-');
+    .replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[٫．]/, '.')
+    .replace(/[−－]/, '-');
 
 /** Reads `text` with exactly `decimalMark`. Returns a plain decimal string such as "-1234.50", or null. */
 export const parseDecimalStrictly = (text, decimalMark) => {

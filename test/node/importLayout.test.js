@@ -52,6 +52,7 @@ test.each([
   ],
   ['backslash-escaped quotes', 'Title,Size\n"12\\", mix",LP\nLow,LP', ['12", mix', 'Low']],
   ['one column with commas', 'Author\nAusten, Jane\nHugo, Victor', ['Austen, Jane', 'Hugo, Victor']],
+  ['a row of units under the header', 'Name,Weight\n,(g)\nDime,2.5', ['Dime']],
   ['no header', 'Dime,1942\nCent,1955\nTaler,1780', ['Dime', 'Cent', 'Taler']],
   [
     'a header that leaves columns unnamed',

@@ -26,6 +26,9 @@ test.each([
   ],
   ['Bought', ['03/04/2021', '25/12/2020'], 'date', ['2021-04-03', '2020-12-25']],
   ['Bought', ['03/04/21', '12/25/99'], 'date', ['2021-03-04', '1999-12-25']],
+  ['Acquired', ['45365'], 'date', ['2024-03-14']],
+  ['Price Bought', ['45365'], 'number', [45365]],
+  ['Weight', ['６８．５０'], 'number', [68.5]],
   ['Cleaned', ['2024-02', 'May 1995'], 'month', ['2024-02', '1995-05']],
   ['Shade', ['#c0c0c0'], 'color', ['#C0C0C0']],
 ])('the column %s with %j becomes %s', async (header, cells, type, values) => {

@@ -1,5 +1,6 @@
 import { getFieldType } from '../../fieldTypes';
 import { parseInput } from '../../fieldTypes/values';
+import { parseSerialDate } from '../../utils/dateText';
 import { toPlainDecimal } from '../../utils/numberText';
 import { getCellText, isTypedNumber } from './cells';
 
@@ -12,12 +13,15 @@ const CURRENCY =
 const MEASURE = '%|mg|g|kg|oz|lbs?|pounds|inches|mm|cm|m|km|in|ml|cl|l|min';
 const LEADING_UNIT = new RegExp(`^([-+−]?)(${CURRENCY})\\s*`, 'u');
 const TRAILING_UNIT = new RegExp(`([\\d)-])\\s*(${CURRENCY}|${MEASURE})$`, 'u');
+const UNIT_LABEL = new RegExp(`^(?:${CURRENCY}|${MEASURE}|[(\\[]\\D{1,12}[)\\]])$`, 'u');
 const EXPONENT_FORM = /^-?\d(?:[.,]\d+e[-+]?|e[-+])\d\d?$/i;
 const MAX_QUANTITY_LENGTH = 60;
 
 const TIME_OF_DAY =
   /(?:T|,?\s(?:at )?)\d\d?:\d\d(?::\d\d(?:[.,]\d+)?)?\s?(?:[ap]\.?m\.?)?\s?(?:Z|[A-Z]{3,4})?\s?(?:[-+]\d\d(?::?\d\d)?)?$/i;
 const WEEKDAY = /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?|\p{L}+\.?,|[a-z]+di|dimanche)\s/iu;
+// A date cell that lost its format. Only 1982 to 2036, since other numbers are more likely amounts.
+const SERIAL_DATE = /^([34]\d{4})(?:\.\d+)?$/;
 const SHORT_YEAR_DATE = /^(\d\d?[./-]\d\d?[./-]|\d\d?[- ]\p{L}{3,}\.?[- ])(\d\d)$/u;
 
 /** Reads the accounting forms "(5.00)" and "5.00-" as negative. Not "(1922)" or "1999-", which are more often years. */
@@ -25,6 +29,9 @@ const normalizeSign = (digits) => {
   const text = digits.replace(/[.,][-–]+$/, '');
   return /^\(?\d+[)-]$/.test(text) ? text : text.replace(/^\((.+)\)$/, '-$1').replace(/^(\d.*)-$/, '-$1');
 };
+
+/** True for a cell such as "EUR" or "(g)". */
+export const isUnitLabel = (cell) => UNIT_LABEL.test(getCellText(cell));
 
 /** Separates a cell such as "-$1,200" or "12,50 €" into `{ digits, unit }`. `knownUnit` is recognised whatever it is. */
 export const splitQuantity = (cell, decimalMark, knownUnit) => {
@@ -76,7 +83,8 @@ const expandShortYear = (digits) => {
 const normalizeDate = (cell) =>
   removeTimeOfDay(cell)
     .replace(SHORT_YEAR_DATE, (match, dayAndMonth, year) => dayAndMonth + expandShortYear(year))
-    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
+    .replace(SERIAL_DATE, (match, dayCount) => parseSerialDate(dayCount));
 
 const NORMALIZERS = { number: normalizeNumber, date: normalizeDate, year: treatZeroAsBlank, stars: treatZeroAsBlank };
 

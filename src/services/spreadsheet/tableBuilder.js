@@ -6,6 +6,7 @@ import { UserError } from '../../utils/errors';
 import { processInPhases } from '../../utils/job';
 import { toLabelKey } from '../structureSchemas';
 import { appendAnnotationColumns } from './annotationColumns';
+import { isUnitLabel } from './cellNormalizers';
 import { getCellText, isTypedNumber } from './cells';
 import { findFirstTableRow, looksLikeDataRow } from './headerRow';
 import { findTotalRows } from './totalRows';
@@ -15,6 +16,11 @@ const MAX_COLUMN_COUNT = 5 * MAX_FIELD_COUNT;
 
 const isBlankRow = (row) =>
   row.every((cell) => !cell) || (row.length > 1 && row.every((cell) => /^[-=_]{3,}$/.test(cell)));
+
+/** True for a row that holds nothing but units, each above a number. It continues the header. */
+const isUnitsRow = (row, nextRow) =>
+  Boolean(nextRow) &&
+  row.every((cell, index) => !cell || (isUnitLabel(cell) && /^-?\d/.test(getCellText(nextRow[index] ?? ''))));
 
 /** `entries` lists the distinct filled cells as `{ cell, count }`, in order of first appearance. */
 const buildColumn = (rows, index, header) => {
@@ -44,7 +50,10 @@ export const buildTable = async ({ rows: allRows, annotationsByRow, answers, fie
 
   const namesField = (cell) => fields.some(({ label }) => toLabelKey(label) === toLabelKey(getCellText(cell)));
   const usesHeader = answers.hasHeader ?? (firstRow.some(namesField) || !looksLikeDataRow(firstRow, laterRows));
-  const header = usesHeader ? firstRow : [];
+  const unitsRow = usesHeader && isUnitsRow(laterRows[0], laterRows[1]) ? laterRows.shift() : [];
+  const header = usesHeader
+    ? firstRow.map((cell, index) => (unitsRow[index] ? `${getCellText(cell)} ${unitsRow[index]}` : cell))
+    : [];
   const isRepeatedHeader = (row) =>
     header.length > 1 && row.length === header.length && row.every((cell, index) => cell === header[index]);
   const bodyRows = usesHeader ? laterRows : [firstRow, ...laterRows];
@@ -69,7 +78,7 @@ export const buildTable = async ({ rows: allRows, annotationsByRow, answers, fie
     columns,
     hasHeader: usesHeader,
     titleLines: titleRows.map((row) => row.filter(Boolean).map(getCellText).join(' ')),
-    blankRowCount: allRows.length - titleRows.length - laterRows.length - 1,
+    blankRowCount: allRows.filter(isBlankRow).length,
     repeatedHeaderCount: bodyRows.length - dataRows.length,
     hasTotalRows: totalRows.size > 0,
     omittedTotalCount: dataRows.length - rows.length,

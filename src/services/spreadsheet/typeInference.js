@@ -100,9 +100,10 @@ const TYPE_RULES = [
   },
   {
     type: 'date',
-    // "20240314" and "1.2.10" are more often codes than dates.
+    // "45365", "20240314" and "1.2.10" are more often codes than dates.
     isCandidate: ({ column, hints }) =>
-      hints.date || (!hints.identifier && !hasCellMatching(column, /^(\d{8}|\d\d?\.\d\.\d\d|\d\d?-\d\d?-\d\d)$/)),
+      (hints.date && !hints.quantity) ||
+      (!hints.identifier && !hasCellMatching(column, /^(\d{5,8}(\.\d+)?|\d\d?\.\d\.\d\d|\d\d?-\d\d?-\d\d)$/)),
   },
   {
     type: 'month',
