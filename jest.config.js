@@ -25,6 +25,8 @@ const createPhoneProject = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: 2,
   projects: [
     {
       displayName: 'node',

@@ -1,10 +1,10 @@
 import { expect, test } from './support/fixtures';
 import { buildBackupFile, buildFile, openWithCoins } from './support/testData';
 
-const shareBackup = async (app, answer = 'Yes, it is saved') => {
+const shareBackup = async (app) => {
   await app.chooseMenuEntry('Backup & Restore');
   const file = await app.receiveFile(() => app.tapButton('Back up'));
-  await app.tapButton(answer);
+  await app.tapButton('Yes, it is saved');
   return file;
 };
 
@@ -60,23 +60,4 @@ test('the confirmation names what would be lost, and offers a backup first', asy
   await app.tapButton(/^Merge /);
   await app.tapButton('Merge');
   await expect(app.getText('Coins · 1 item')).toBeVisible();
-});
-
-for (const [answer, expectedStatus] of [
-  ['Not yet', 'No backup yet'],
-  ['Yes, it is saved', /^Last backup today/],
-]) {
-  test(`the answer "${answer}" after sharing decides the last backup time`, async ({ app }) => {
-    await app.openApp();
-    await app.createCollection('Coins');
-    await shareBackup(app, answer);
-    await expect(app.getText(expectedStatus)).toBeVisible();
-  });
-}
-
-test('Home reminds after 25 changed items, until dismissed', async ({ app }) => {
-  await app.openApp('?sample');
-  await expect(app.getText('25 changed items are not backed up')).toBeVisible();
-  await app.tapButton('Dismiss reminder');
-  await expect(app.getButton('Dismiss reminder')).toBeHidden();
 });

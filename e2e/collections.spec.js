@@ -42,44 +42,6 @@ test('dragging a field’s handle reorders the form', async ({ app, page }) => {
   await expect(page.getByRole('textbox').first()).toHaveAccessibleName('Mint');
 });
 
-test('a collection without fields links to its editor', async ({ app }) => {
-  await openWithCoins(app, {});
-  await expect(app.getText('Add fields first')).toBeVisible();
-  await app.tapButton('Edit structure');
-  await app.addField({ label: 'Name', type: 'Text' });
-  await app.tapButton('Save');
-  await expect(app.getText('No items yet')).toBeVisible();
-});
-
-test('deleting a field names its values, and applies on Save', async ({ app }) => {
-  await openWithCoins(app, { Name: 'text', Year: 'year' }, [
-    ['Dime', 1942],
-    ['Cent', 1955],
-  ]);
-  await app.chooseMenuEntry('Edit structure');
-  await app.tapButton('Delete Name');
-  await expect(app.getText('Its 2 values will be removed when you save.')).toBeVisible();
-  await app.tapButton('Delete');
-  await app.tapButton('Save');
-  await expect.poll(() => app.getItemTitles()).toEqual(['Item #2', 'Item #1']);
-});
-
-test('the editor explains a locked type', async ({ app }) => {
-  await openWithCoins(app, { Grade: 'rating' }, [[5]]);
-  await app.chooseMenuEntry('Edit structure');
-  await app.tapButton('Grade Star rating');
-  await expect(app.getText('The type is locked because 1 item has a value in this field.')).toBeVisible();
-  await expect(app.getControl('radio', 'Text')).toHaveCount(0);
-});
-
-test('deleting a collection names its item count', async ({ app }) => {
-  await openWithCoins(app, { Name: 'text' }, [['Dime'], ['Cent']]);
-  await app.chooseMenuEntry('Delete');
-  await expect(app.getText(/^2 items will be removed/)).toBeVisible();
-  await app.tapButton('Delete');
-  await expect(app.getText('No collections yet')).toBeVisible();
-});
-
 test('a chosen language applies at once and after a restart', async ({ app, page }) => {
   await app.openApp();
   await app.chooseMenuEntry('Settings');

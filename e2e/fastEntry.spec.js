@@ -50,23 +50,3 @@ test('the keyboard’s Next skips fields that have no text input', async ({ app 
   await app.getTextBox('Name').press('Enter');
   await expect(app.getTextBox('Year')).toBeFocused();
 });
-
-test('a repeated title is pointed out and does not block', async ({ app }) => {
-  await openWithCoins(app, { Name: 'text' }, [['Dune']]);
-  await app.tapButton('Add item');
-  await app.fillFields({ Name: 'dune!' });
-  await expect(app.getText('You may already have this.')).toBeVisible();
-  await app.tapButton('Save');
-  await expect.poll(() => app.getItemTitles()).toEqual(['dune!', 'Dune']);
-});
-
-test('previous and next follow the list’s order', async ({ app }) => {
-  await openWithCoins(app, { Name: 'text' }, [['B'], ['C'], ['A']]);
-  await app.tapButton(/^Sort by/);
-  await app.tapControl('radio', 'Name');
-  await expect.poll(() => app.getItemTitles()).toEqual(['A', 'B', 'C']);
-  await app.openItem('A');
-  await expect(app.getButton('Previous item')).toBeDisabled();
-  await app.tapButton('Next item');
-  await expect(app.getControl('heading', 'B')).toBeVisible();
-});

@@ -44,3 +44,5 @@ export const COLLECTION_ICONS = [
   'hammer',
   'football',
 ];
+
+export const getCollectionIconName = ({ icon }) => `${icon ?? DEFAULT_ICON}-outline`;

@@ -2,7 +2,7 @@ import { NAMED_COLORS } from './appearance';
 
 const TITLE = { type: 'text', required: true };
 const LISTED = { showInList: true };
-const WHOLE = { options: { decimals: 0 } };
+const INTEGER = { options: { decimals: 0 } };
 // The unit is the device's currency sign.
 const MONEY = { type: 'number', isMoney: true };
 
@@ -93,7 +93,7 @@ export const TEMPLATES = {
       LISTED_YEAR,
       { key: 'format', type: 'smartChoice' },
       { key: 'genre', type: 'smartChoice' },
-      { key: 'minutes', type: 'number', ...WHOLE },
+      { key: 'minutes', type: 'number', ...INTEGER },
       { key: 'watched', type: 'boolean' },
       LISTED_RATING,
       NOTES,
@@ -110,7 +110,7 @@ export const TEMPLATES = {
       { key: 'rarity', type: 'smartChoice', ...LISTED },
       CONDITION,
       { key: 'foil', type: 'boolean' },
-      { key: 'quantity', type: 'number', ...WHOLE },
+      { key: 'quantity', type: 'number', ...INTEGER },
       VALUE,
     ],
   },
@@ -155,7 +155,7 @@ export const TEMPLATES = {
       LISTED_YEAR,
       { key: 'colour', type: 'color' },
       { key: 'registration', type: 'text', ...LISTED },
-      { key: 'mileage', type: 'number', ...WHOLE },
+      { key: 'mileage', type: 'number', ...INTEGER },
       { key: 'nextService', type: 'date' },
       VALUE,
       NOTES,
@@ -168,8 +168,8 @@ export const TEMPLATES = {
       { key: 'name', ...TITLE },
       PHOTO,
       { key: 'course', type: 'smartChoice', ...LISTED },
-      { key: 'minutes', type: 'number', ...WHOLE },
-      { key: 'servings', type: 'number', ...WHOLE },
+      { key: 'minutes', type: 'number', ...INTEGER },
+      { key: 'servings', type: 'number', ...INTEGER },
       { key: 'ingredients', type: 'multiline' },
       { key: 'method', type: 'multiline' },
       LISTED_RATING,
@@ -186,7 +186,7 @@ export const TEMPLATES = {
       { key: 'vintage', type: 'year', ...LISTED },
       { key: 'region', type: 'smartChoice' },
       { key: 'grape', type: 'smartChoice' },
-      { key: 'bottles', type: 'number', ...WHOLE },
+      { key: 'bottles', type: 'number', ...INTEGER },
       { key: 'drinkBy', type: 'year' },
       PRICE_PAID,
       LISTED_RATING,

@@ -3,7 +3,7 @@ import { createContext, useContext, useEffect, useMemo, useReducer } from 'react
 import { AppState, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { DEFAULT_ACCENT } from '../constants/appearance';
-import { getLocalization } from '../locales';
+import { getLocalizationFor } from '../locales';
 import { DEFAULT_PREFERENCES, FOLLOW_SYSTEM, resolveLocale } from '../services/preferenceService';
 import { getTheme } from '../theme';
 
@@ -20,7 +20,7 @@ export const PreferencesProvider = ({ device, preferenceService, children }) => 
   const preferences = preferenceService?.getPreferences() ?? DEFAULT_PREFERENCES;
   const chosenScheme = preferences.theme === FOLLOW_SYSTEM ? null : preferences.theme;
   const theme = getTheme(DEFAULT_ACCENT, (chosenScheme ?? systemScheme) === 'dark');
-  const localization = getLocalization(resolveLocale(preferences.language, device.getLocale()));
+  const localization = getLocalizationFor(resolveLocale(preferences.language, device.getLocale()));
 
   // Android keeps the app running while the user changes the system language.
   useEffect(() => {

@@ -69,6 +69,9 @@ const rebuildRanks = async (db, field, { locale, compareText }, job) => {
   await db.runStatement('UPDATE fields SET rank_locale = ? WHERE id = ?', [locale, field.id]);
 };
 
+const selectMaxRank = async (db, field) =>
+  (await db.selectRow(`SELECT max(rank) AS rank FROM ${FIELD_RANKS}`, [field.id])).rank;
+
 /** Returns a ranked value strictly between the ranks `low` and `high`, near their midpoint, or null. */
 const selectPivot = (db, field, low, high) =>
   db.selectRow(
@@ -83,9 +86,8 @@ const selectPivot = (db, field, low, high) =>
 
 /** Finds the rank of `text` by binary search. Returns null when its neighbours leave no gap. */
 const findRank = async (db, field, text, compareText) => {
-  const { maxRank } = await db.selectRow(`SELECT max(rank) AS maxRank FROM ${FIELD_RANKS}`, [field.id]);
   let low = PENDING_RANK;
-  let high = maxRank + 2;
+  let high = (await selectMaxRank(db, field)) + 2;
   for (let pivot = await selectPivot(db, field, low, high); pivot; pivot = await selectPivot(db, field, low, high)) {
     const order = compareText(text, pivot.text);
     if (order === 0) return pivot.rank;
@@ -97,8 +99,7 @@ const findRank = async (db, field, text, compareText) => {
 
 /** Returns false when a rebuild is cheaper or necessary. */
 const insertPendingRanks = async (db, field, pendingIds, { compareText }) => {
-  const { maxRank } = await db.selectRow(`SELECT max(rank) AS maxRank FROM ${FIELD_RANKS}`, [field.id]);
-  if (pendingIds.length > 2 + maxRank / REBUILD_RATIO) return false;
+  if (pendingIds.length > 2 + (await selectMaxRank(db, field)) / REBUILD_RATIO) return false;
   for (const { itemId, text } of await selectSortEntries(db, field, pendingIds)) {
     const rank = await findRank(db, field, text, compareText);
     if (rank === null) return false;

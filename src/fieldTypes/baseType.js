@@ -38,6 +38,8 @@ export const baseType = {
   toInput: (value) => String(value),
   /** (value, field, localization) => display text. */
   formatValue: (value) => String(value),
+  /** Like formatValue, for a bound of a range filter. Null uses formatValue. */
+  formatBound: null,
   /** (value) => the indexed key for grouping, filtering and sorting. */
   toKey: (value) => value,
   /** (value, field, localization) => the text of a CSV cell. Null uses toInput. */

@@ -26,13 +26,15 @@ export const number = {
   errorKey: 'validation.invalidNumber',
   parseInput: (input, field, { decimalMark }) => {
     const decimal = parseDecimal(input, decimalMark);
-    return decimal === null ? null : roundDecimal(decimal, field.options.decimals);
+    return decimal === null ? null : roundDecimal(decimal, field.options.maxDecimals ?? field.options.decimals);
   },
   isValidValue: (value) => Math.abs(value) <= MAX_NUMBER_MAGNITUDE,
   toInput: toNumberInput,
   // "3.500" could be read back as 3500, and "3.5000" cannot.
   toCsvText: (value, field, localization) => toNumberInput(value, field, localization).replace(/[.,]\d{3}$/, '$&0'),
   formatValue: formatQuantity,
+  formatBound: (value, field, localization) =>
+    formatQuantity(value, field, localization, countEditableDecimals(value, field)),
   toWorkbookCell: (value, field) => ({ value, format: (0).toFixed(field.options.decimals) }),
 };
 
@@ -53,5 +55,6 @@ export const rating = {
   },
   isValidValue: (value, field) => Number.isInteger(value) && value >= 1 && value <= field.options.maxStars,
   formatValue: (value, field, { t }) => t('values.stars', { value, max: field.options.maxStars }),
+  formatBound: (value) => `${value}★`,
   toWorkbookCell: (value) => ({ value, format: '0' }),
 };

@@ -18,11 +18,11 @@ export const useItemActions = (collection) => {
     return result;
   };
 
-  const runUndoableEdit = (task) =>
+  const runUndoableEdit = (task, onUndone) =>
     runAction(t('errors.saveFailed'), async () => {
       const edit = await runEditJob(task);
       const handleUndo = () =>
-        runAction(t('errors.saveFailed'), () => runEditJob((job) => bulkEdit.undoEdit(edit, job)));
+        runAction(t('errors.saveFailed'), () => runEditJob((job) => bulkEdit.undoEdit(edit, job)).then(onUndone));
       showSnackbar(t('bulk.changed', { count: edit.previousValues.size }), {
         label: t('bulk.undo'),
         onPress: handleUndo,
@@ -34,8 +34,8 @@ export const useItemActions = (collection) => {
     setFieldValue: (field, itemIds, value) =>
       runUndoableEdit((job) => bulkEdit.setFieldValue(field, itemIds, value, job)),
 
-    renameChoice: (field, oldValue, newValue) =>
-      runUndoableEdit((job) => bulkEdit.renameChoice(collection, field, oldValue, newValue, job)),
+    renameChoice: (field, oldValue, newValue, onUndone) =>
+      runUndoableEdit((job) => bulkEdit.renameChoice(collection, field, oldValue, newValue, job), onUndone),
 
     /** Resolves to the inputs for a duplicate of `item`, or undefined after a failure. */
     copyItemInputs: (item) =>

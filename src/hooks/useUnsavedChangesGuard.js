@@ -1,14 +1,22 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useLocalization } from '../context/PreferencesContext';
 import { useFeedback } from './useFeedback';
 
-/** Asks before the screen is left with unsaved changes. Returns `disableGuard`, to call after saving. */
+/**
+ * Asks before the screen is left with unsaved changes. `onDiscard` runs when it is left with those discarded, or with
+ * none. Returns `disableGuard`, to call after saving.
+ */
 export const useUnsavedChangesGuard = (hasChanges, onDiscard) => {
   const navigation = useNavigation();
   const { t } = useLocalization();
   const { askConfirmation } = useFeedback();
   const isDisabled = useRef(false);
+
+  useEffect(
+    () => (hasChanges ? undefined : navigation.addListener('beforeRemove', () => onDiscard?.())),
+    [navigation, hasChanges, onDiscard],
+  );
 
   usePreventRemove(hasChanges, async ({ data }) => {
     if (!isDisabled.current) {

@@ -21,4 +21,8 @@ i18n.init({
 });
 
 /** The translator `t` and the formats of the BCP 47 tag `locale`. A language without a translation reads English. */
-export const getLocalization = memoize((locale) => ({ locale, t: i18n.getFixedT(locale), ...createFormats(locale) }));
+export const getLocalizationFor = memoize((locale) => ({
+  locale,
+  t: i18n.getFixedT(locale),
+  ...createFormats(locale),
+}));

@@ -2,12 +2,14 @@ import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import { SETTINGS } from '../constants/storage';
 import { selectCollection } from '../db/catalogue';
+import { selectCollectionFields } from '../db/fields';
 import { selectItems } from '../db/items';
 import { writeSetting } from '../db/settings';
 import { writeValues } from '../db/values';
 import { buildMatchQuery } from '../db/viewQuery';
-import { isPhotoField } from '../fieldTypes/fieldRoles';
+import { findFieldByUuid, isPhotoField } from '../fieldTypes/fieldRoles';
 import { normalizeValue } from '../fieldTypes/values';
+import { UserError } from '../utils/errors';
 import { createJob, processInBatches } from '../utils/job';
 import { markItemsUpdated, requireValidValue, unifySpellings } from './itemWriter';
 import { getSavedViews, renameFilterValue } from './views/viewModel';
@@ -41,6 +43,13 @@ const updateSavedViews = async (db, collectionId, updateView) => {
   return savedViews.filter((savedView, index) => !isEqual(savedView, updatedViews[index]));
 };
 
+/** Values read under an earlier type or star count may not be valid under the present one. */
+const requireUnchangedField = async (db, field) => {
+  const stored = findFieldByUuid(await selectCollectionFields(db, field.collectionId), field.uuid);
+  if (stored?.type !== field.type || !isEqual(stored.options, field.options))
+    throw new UserError('bulk.undoUnavailable');
+};
+
 export const createBulkEditService = ({ database }) => ({
   /** Sets one field on all `itemIds`, or clears it when `newValue` is null. Returns the argument for undoEdit. */
   setFieldValue: (field, itemIds, newValue, job = createJob()) =>
@@ -56,6 +65,7 @@ export const createBulkEditService = ({ database }) => ({
   /** Restores the previous values, except where an item was edited again or deleted since. */
   undoEdit: ({ field, value, previousValues, previousViews = [] }, job = createJob()) =>
     database.runTransaction(async (db) => {
+      await requireUnchangedField(db, field);
       await updateSavedViews(
         db,
         field.collectionId,

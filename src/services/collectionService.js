@@ -1,5 +1,5 @@
 import { selectCatalogue, selectCollection } from '../db/catalogue';
-import { recordChanges } from '../db/changes';
+import { deleteCollectionChanges, recordChanges } from '../db/changes';
 import { updateCollectionOrder } from '../db/collections';
 import { selectFieldUsage } from '../db/fields';
 import { createJob } from '../utils/job';
@@ -23,6 +23,7 @@ export const createCollectionService = ({ device, database, photos }) => ({
 
   deleteCollection: async (collectionId, job = createJob()) => {
     const photoNames = await database.runTransaction(async (db) => {
+      await deleteCollectionChanges(db, collectionId);
       await recordChanges(db, 'collection', [collectionId], new Date().toISOString());
       return removeCollections(db, [await selectCollection(db, collectionId)], job);
     });

@@ -5,12 +5,12 @@ import { selectItemIdByUuid } from '../db/items';
 import { deleteSetting, selectSetting, writeSetting } from '../db/settings';
 import { findFieldByUuid, getPhotoNames, isPhotoField } from '../fieldTypes/fieldRoles';
 import { parseInput, toInput } from '../fieldTypes/values';
-import { getLocalization as getLocalizationOf } from '../locales';
+import { getLocalizationFor } from '../locales';
 
 /** Rewrites an input that was typed under another locale, where "03/04/2021" or "1,234" meant something else. */
 const convertInput = (input, field, sourceLocale, localization) => {
   if (sourceLocale === localization.locale) return input;
-  const { value } = parseInput(input, field, getLocalizationOf(sourceLocale));
+  const { value } = parseInput(input, field, getLocalizationFor(sourceLocale));
   return value === null ? input : toInput(value, field, localization);
 };
 

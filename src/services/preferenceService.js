@@ -1,6 +1,6 @@
 import { SETTINGS } from '../constants/storage';
 import { selectSetting, writeSetting } from '../db/settings';
-import { getLocalization } from '../locales';
+import { getLocalizationFor } from '../locales';
 
 export const FOLLOW_SYSTEM = 'system';
 export const DEFAULT_PREFERENCES = { theme: FOLLOW_SYSTEM, language: FOLLOW_SYSTEM };
@@ -18,7 +18,7 @@ export const createPreferenceService = async ({ device, database }) => {
   return {
     getPreferences: () => preferences,
 
-    getLocalization: () => getLocalization(resolveLocale(preferences.language, device.getLocale())),
+    getLocalization: () => getLocalizationFor(resolveLocale(preferences.language, device.getLocale())),
 
     updatePreferences: async (changes) => {
       preferences = await database.runTransaction(async (db) => {

@@ -3,9 +3,8 @@ import uniq from 'lodash/uniq';
 import { selectItems } from '../db/items';
 import { selectItemIdsByTitle, selectValueGroupsByPrefix } from '../db/valueGroups';
 import { countMatchingItems, selectViewItemIds } from '../db/viewQuery';
-import { FIELD_TYPES, getFieldType } from '../fieldTypes';
+import { getFieldType } from '../fieldTypes';
 import { findTitleField, getListFields } from '../fieldTypes/fieldRoles';
-import { isValidYear } from '../utils/dateText';
 import { createJob } from '../utils/job';
 import { cleanText, foldCase, foldForSearch, foldTitle, splitSearchWords } from '../utils/text';
 import { DEFAULT_VIEW, setFilter } from './views/viewModel';
@@ -48,6 +47,26 @@ export const createSearchService = ({ database, getLocalization }) => {
   const countItems = (collection, view, signal) =>
     database.runExclusive((db) => countMatchingItems(db, collection, view), signal);
 
+  /**
+   * When a word of the search is a year, returns `{ field, filter, count, criteria }` for each field with items in that
+   * year. `criteria` is the view's search and filters, with that word replaced by `filter`.
+   */
+  const suggestYearFilters = async (collection, view, signal) => {
+    const words = view.search.trim().split(/\s+/);
+    const yearWord = words.find((word) => /^[12]\d{3}$/.test(word));
+    const offers = [];
+    for (const field of collection.fields.filter((candidate) => yearWord && getFieldType(candidate).getYearRange)) {
+      const filter = { fieldUuid: field.uuid, kind: 'range', ...getFieldType(field).getYearRange(Number(yearWord)) };
+      const criteria = {
+        search: words.filter((word) => word !== yearWord).join(' '),
+        filters: setFilter(view.filters, filter),
+      };
+      const count = await countItems(collection, criteria, signal);
+      if (count) offers.push({ field, filter, count, criteria });
+    }
+    return offers;
+  };
+
   const searchCollection = async (collection, search, signal) => {
     const itemIds = await findItemIds(collection, { ...DEFAULT_VIEW, search }, { signal });
     const searchableFields = collection.fields.filter((field) => getFieldType(field).isSearchable);
@@ -57,7 +76,8 @@ export const createSearchService = ({ database, getLocalization }) => {
       signal,
     );
     const hits = items.map((item) => ({ item, match: findMatch(item, searchableFields, splitSearchWords(search)) }));
-    return { collection, count: itemIds.length, hits };
+    const yearOffers = itemIds.length ? [] : await suggestYearFilters(collection, { ...DEFAULT_VIEW, search }, signal);
+    return { collection, count: itemIds.length, hits, yearOffers };
   };
 
   /** Returns `{ value, count }` for the values that start with `prefix`, most frequent first, ties alphabetically. */
@@ -75,27 +95,15 @@ export const createSearchService = ({ database, getLocalization }) => {
     findItemIds,
     countItems,
     listValueCounts,
+    suggestYearFilters,
 
     suggestValues: (field, prefix, signal) => listValueCounts(field, prefix, SUGGESTION_COUNT, signal),
 
-    /** Returns `{ collection, count, hits }` for each of `collections` that has a match. */
+    /** Returns `{ collection, count, hits, yearOffers }` for each of `collections` that has a match. */
     searchAllCollections: async (collections, search, signal) => {
       const results = [];
       for (const collection of collections) results.push(await searchCollection(collection, search, signal));
-      return results.filter(({ count }) => count > 0);
-    },
-
-    /** When the view's search is a year, returns `{ field, filter, count }` for each field with items in that year. */
-    suggestYearFilters: async (collection, view, signal) => {
-      const year = FIELD_TYPES.year.parseInput(view.search.trim());
-      if (!isValidYear(year)) return [];
-      const suggestions = [];
-      for (const field of collection.fields.filter((candidate) => getFieldType(candidate).getYearRange)) {
-        const filter = { fieldUuid: field.uuid, kind: 'range', ...getFieldType(field).getYearRange(year) };
-        const count = await countItems(collection, { search: '', filters: setFilter(view.filters, filter) }, signal);
-        if (count) suggestions.push({ field, filter, count });
-      }
-      return suggestions;
+      return results.filter(({ count, yearOffers }) => count > 0 || yearOffers.length > 0);
     },
 
     /** Items other than `excludedItemId` whose title equals `title` apart from case, accents and punctuation. */

@@ -107,12 +107,12 @@ const summarizeYears = async (db, field, { scope, view }) => {
   return { filledCount: sumBy(buckets, 'count'), buckets };
 };
 
-const summarizePresence = async (db, field, { scope, itemCount }) => {
+const summarizePresence = async (db, field, { scope, itemCount, view }) => {
   const filledCount = await countFilledValues(db, field, scope);
   return {
     filledCount,
     buckets: [
-      { count: filledCount, filter: buildFilter(field, 'filled') },
+      { count: filledCount, filter: findFilter(view.filters, field) ?? buildFilter(field, 'filled') },
       buildEmptyBucket(field, itemCount - filledCount),
     ],
   };

@@ -12,7 +12,7 @@ import { collectionSchema, parseWithSchema } from './structureSchemas';
 
 // These functions run inside the caller's transaction. They return the photo names to delete after the commit.
 
-const checkStoredValuesStillFit = async (db, stored, fields) => {
+const validateStoredValues = async (db, stored, fields) => {
   for (const { uuid, valueCount, maxKey } of await selectFieldUsage(db, stored.id)) {
     const field = findFieldByUuid(fields, uuid);
     if (!field || !valueCount) continue;
@@ -57,7 +57,7 @@ export const writeStructure = async (db, structure, createUuid, job) => {
   let obsoletePhotoNames = [];
   if (collectionId) {
     const stored = await selectCollection(db, collectionId);
-    await checkStoredValuesStillFit(db, stored, fields);
+    await validateStoredValues(db, stored, fields);
     obsoletePhotoNames = await removeFields(
       db,
       stored.fields.filter(({ uuid }) => !findFieldByUuid(fields, uuid)),

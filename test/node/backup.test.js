@@ -59,7 +59,8 @@ describe('writing a backup', () => {
     const { services } = await startWithItems();
     const [fileName] = await services.device.files.listFileNames('photos');
     fs.rmSync(services.photos.getPhotoUri(fileName));
-    expect((await services.backup.createBackup()).missingPhotoCount).toBe(1);
+    expect((await services.backup.estimateBackup()).missingPhotoCount).toBe(1);
+    expect((await services.restore.stageBackup((await services.backup.createBackup()).uri)).photoCount).toBe(29);
   });
 
   test('is refused without free space', async () => {

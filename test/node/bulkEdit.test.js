@@ -38,6 +38,16 @@ describe('undo', () => {
     expect(await readFirstColumn(services, collection)).toEqual(['A', null, 'B']);
   });
 
+  test.each([
+    ['type', { type: 'year' }],
+    ['star count', { options: { maxStars: 3 } }],
+  ])('is refused after the field’s %s changed', async (description, changes) => {
+    const { services, collection, fields, itemIds } = await startWithCollection(['rating'], [[5]]);
+    const edit = await services.bulkEdit.setFieldValue(fields[0], itemIds, null);
+    await services.collections.saveCollection({ ...collection, fields: [{ ...fields[0], ...changes }] });
+    await expect(services.bulkEdit.undoEdit(edit)).rejects.toThrow('bulk.undoUnavailable');
+  });
+
   test('leaves later edits and deletions alone', async () => {
     const { services, collection, fields, itemIds } = await startWithShelves();
     const edit = await services.bulkEdit.setFieldValue(fields[0], itemIds, 'C');

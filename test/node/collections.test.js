@@ -1,4 +1,4 @@
-import { getLocalization, LANGUAGE_NAMES } from '../../src/locales';
+import { getLocalizationFor, LANGUAGE_NAMES } from '../../src/locales';
 import { collectionSchema } from '../../src/services/structureSchemas';
 import { listBuiltInTemplates } from '../../src/services/templateService';
 import {
@@ -105,6 +105,6 @@ test('deleting a collection deletes its photos and no others', async () => {
 });
 
 test.each(Object.keys(LANGUAGE_NAMES))('every template passes the editor’s validation in %s', (language) => {
-  const templates = listBuiltInTemplates(getLocalization(language).t, '€');
+  const templates = listBuiltInTemplates(getLocalizationFor(language).t, '€');
   expect(templates.filter((template) => collectionSchema.isValidSync(template))).toHaveLength(12);
 });

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { applyDefaultOptions, FIELD_TYPES } from '../../src/fieldTypes';
 import { suggestUrl } from '../../src/fieldTypes/textTypes';
 import { formatValue, parseInput, toInput } from '../../src/fieldTypes/values';
-import { getLocalization } from '../../src/locales';
+import { getLocalizationFor } from '../../src/locales';
 
 const createField = (type, options, required = false) => ({
   type,
@@ -10,7 +10,7 @@ const createField = (type, options, required = false) => ({
   options: applyDefaultOptions(type, options),
 });
 const parseAs = (type, input, locale = 'en-US', options) =>
-  parseInput(input, createField(type, options), getLocalization(locale));
+  parseInput(input, createField(type, options), getLocalizationFor(locale));
 
 describe('numbers', () => {
   test.each([
@@ -47,7 +47,7 @@ describe('numbers', () => {
   });
 
   test('keeps digits beyond the field’s decimals in the input', () => {
-    expect(toInput(1.2345, createField('number', { decimals: 1 }), getLocalization('de-DE'))).toBe('1,2345');
+    expect(toInput(1.2345, createField('number', { decimals: 1 }), getLocalizationFor('de-DE'))).toBe('1,2345');
   });
 });
 
@@ -70,9 +70,9 @@ describe('calendar values', () => {
   test.each(['en-US', 'en-GB', 'de-DE', 'sv-SE', 'ja-JP', 'ko-KR', 'th-TH', 'ar-EG', 'fa-IR'])(
     'reads its own date input back in %s',
     (locale) => {
-      expect(parseAs('date', toInput('1492-10-12', createField('date'), getLocalization(locale)), locale).value).toBe(
-        '1492-10-12',
-      );
+      expect(
+        parseAs('date', toInput('1492-10-12', createField('date'), getLocalizationFor(locale)), locale).value,
+      ).toBe('1492-10-12');
     },
   );
 
@@ -124,7 +124,7 @@ describe('empty values', () => {
     ['number', '0', null],
     ['boolean', 'false', null],
   ])('validates the required %s input "%s"', (type, input, expectedErrorKey) => {
-    expect(parseInput(input, createField(type, {}, true), getLocalization('en-US')).errorKey).toBe(expectedErrorKey);
+    expect(parseInput(input, createField(type, {}, true), getLocalizationFor('en-US')).errorKey).toBe(expectedErrorKey);
   });
 
   test('trims text and strips NUL', () => {
@@ -145,5 +145,5 @@ test.each([
   ['number', 1234.5, 'de-DE', '1.234,50'],
   ['boolean', false, 'en-US', 'No'],
 ])('formats the %s %s in %s as %s', (type, value, locale, expected) => {
-  expect(formatValue(value, createField(type), getLocalization(locale))).toBe(expected);
+  expect(formatValue(value, createField(type), getLocalizationFor(locale))).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { getLocalization } from '../../src/locales';
+import { getLocalizationFor } from '../../src/locales';
 import { listRequiredNotices } from '../../src/services/spreadsheet/importNotices';
 import { updatePlanColumn } from '../../src/services/spreadsheet/importPlan';
 import { createJob } from '../../src/utils/job';
@@ -37,7 +37,7 @@ test('a blank required cell is reported and does not block', async () => {
   const { services, collection } = await startWithCollection(FIELDS);
   const imported = await importFile(services, 'Name,Year\n,1942\nCent,1955', { collection });
   expect(imported.rows).toHaveLength(2);
-  expect(listRequiredNotices(imported, getLocalization('en-US').t)).toEqual([
+  expect(listRequiredNotices(imported, getLocalizationFor('en-US').t)).toEqual([
     '1 row has no value for the required field “Name”.',
   ]);
 });

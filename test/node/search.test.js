@@ -61,6 +61,18 @@ describe('search', () => {
     ]);
   });
 
+  test('across collections offers a year beside the other words', async () => {
+    const { services, collection } = await startWithCollection(
+      ['text', 'year'],
+      [
+        ['Morgan', 1921],
+        ['Peace', 1921],
+      ],
+    );
+    const [{ yearOffers }] = await services.search.searchAllCollections([collection], 'morgan 1921');
+    expect(yearOffers).toMatchObject([{ count: 1, criteria: { search: 'morgan' } }]);
+  });
+
   test('across collections names the value that matched', async () => {
     const { services, collection } = await startWithCollection(
       ['text', { type: 'multiline', label: 'Notes' }],

@@ -28,6 +28,13 @@ test('equal values make one bar', async () => {
   expect(getCounts(await summarizeColumn('number', [7, 7]))).toEqual([2]);
 });
 
+test('the filled bucket keeps the field’s active filter', async () => {
+  const { services, collection, fields } = await startWithCollection(['multiline'], [['scratched'], ['fine']]);
+  const filters = [{ fieldUuid: fields[0].uuid, kind: 'contains', text: 'scratch' }];
+  const { summaries } = await services.statistics.getStatistics(collection, { search: '', filters });
+  expect(summaries[0].buckets[0]).toEqual({ count: 1, filter: filters[0] });
+});
+
 const expectClose = (actual, expected, scale) => expect(Math.abs(actual - expected)).toBeLessThanOrEqual(scale * 1e-15);
 const countEqual = (values, expected) => values.filter((value) => value === expected).length;
 

@@ -5,7 +5,7 @@ import uniq from 'lodash/uniq';
 import { COLLECTION_ICONS, NAMED_COLORS } from '../../src/constants/appearance';
 import { TEMPLATES } from '../../src/constants/templates';
 import { FIELD_TYPE_NAMES } from '../../src/fieldTypes';
-import { getLocalization, LANGUAGE_NAMES } from '../../src/locales';
+import { getLocalizationFor, LANGUAGE_NAMES } from '../../src/locales';
 import { OFFERED_ENCODINGS } from '../../src/services/spreadsheet/textDecoder';
 
 const PLURAL_SUFFIX = /_(one|many|other)$/;
@@ -103,5 +103,5 @@ test.each([
   ['es-MX', 1, '1 objeto'],
   ['pl-PL', 3, '3 items'],
 ])('%s counts %d as "%s"', (locale, count, expected) => {
-  expect(getLocalization(locale).t('counts.items', { count })).toBe(expected);
+  expect(getLocalizationFor(locale).t('counts.items', { count })).toBe(expected);
 });

@@ -3,7 +3,7 @@ import * as Linking from 'expo-linking';
 import FieldFrame from '../../src/components/FieldFrame/FieldFrame';
 import { FIELD_TYPE_NAMES } from '../../src/fieldTypes';
 import { addCollection, restoreFile } from '../support/testServices';
-import { pressButton, renderApp, settleScreen, typeText } from './support/renderApp';
+import { openCollection, pressButtons, renderApp, restartApp, settleScreen, typeText } from './support/renderApp';
 
 jest.mock('expo-linking');
 // A transparent spy, to count renders and to inject a render error.
@@ -16,9 +16,8 @@ const failCall = () => {
 };
 
 const openNewItemForm = async (fields) => {
-  const app = await renderApp({ seedData: (services) => addCollection(services, fields) });
-  await pressButton(/Coins/);
-  await pressButton('Add item');
+  const app = await openCollection(fields);
+  await pressButtons('Add item');
   return app;
 };
 
@@ -26,34 +25,33 @@ const openAllTypes = async () => {
   const app = await renderApp({
     seedData: (services) => restoreFile(services, 'test/fixtures/backups/all-types.json'),
   });
-  await pressButton(/Münzen/);
+  await pressButtons(/Münzen/);
   return app;
 };
 
 test('a form with all 13 types saves an item into the list', async () => {
   await openNewItemForm(FIELD_TYPE_NAMES);
   await typeText('Field 1', 'Dime');
-  await pressButton('Save');
+  await pressButtons('Save');
   expect(screen.getByRole('button', { name: 'Dime' })).toBeOnTheScreen();
 });
 
 test('Item Detail shows formatted values', async () => {
   await openAllTypes();
-  await pressButton(/^Taler/);
+  await pressButtons(/^Taler/);
   expect(screen.getByText('March 9, 1888')).toBeOnTheScreen();
 });
 
 test('Statistics draws its charts', async () => {
   await openAllTypes();
-  await pressButton('Menu');
-  await pressButton('Statistics');
+  await pressButtons('Menu', 'Statistics');
   expect(screen.getByRole('button', { name: '1888: 1 item' })).toBeOnTheScreen();
 });
 
 test('a link that no app opens shows an error', async () => {
   Linking.openURL.mockRejectedValue(new Error('No activity found'));
   await openAllTypes();
-  await pressButton(/^Taler/);
+  await pressButtons(/^Taler/);
   fireEvent.press(screen.getAllByRole('link')[0]);
   await settleScreen();
   expect(screen.getByText('No app could open this link')).toBeOnTheScreen();
@@ -62,18 +60,14 @@ test('a link that no app opens shows an error', async () => {
 test('a failed renderer shows "Could not create PDF"', async () => {
   const { device } = await openAllTypes();
   device.printing.createPdf = async () => failCall();
-  await pressButton('Menu');
-  await pressButton('Export PDF');
-  await pressButton('Create PDF');
+  await pressButtons('Menu', 'Export PDF', 'Create PDF');
   expect(screen.getByText('Could not create PDF')).toBeOnTheScreen();
 });
 
 test('a backup over 200 MB warns before anything is written', async () => {
   const { device } = await renderApp({ seedData: (services) => addCollection(services, ['image'], [['front']]) });
   device.files.getFileSize = async () => 160_000_000;
-  await pressButton('Menu');
-  await pressButton('Backup & Restore');
-  await pressButton('Back up');
+  await pressButtons('Menu', 'Backup & Restore', 'Back up');
   expect(screen.getByText(/The file will be about 213 MB/)).toBeOnTheScreen();
   expect(await device.files.listFileNames('transfer')).toEqual([]);
 });
@@ -82,27 +76,36 @@ test('a failed write shows an error and keeps the input', async () => {
   const { interceptor } = await openNewItemForm(['text']);
   await typeText('Field 1', 'Dime');
   interceptor.onCall = failCall;
-  await pressButton('Save');
+  await pressButtons('Save');
   expect(screen.getByText('Could not save')).toBeOnTheScreen();
 
   interceptor.onCall = null;
-  await pressButton('OK');
+  await pressButtons('OK');
   expect(screen.getByLabelText('Field 1')).toHaveDisplayValue('Dime');
+});
+
+test('closing a form whose edit was reverted leaves no draft', async () => {
+  const { device } = await openNewItemForm(['text', { type: 'boolean', required: true }]);
+  await typeText('Field 1', 'D');
+  await typeText('Field 1', '');
+  await pressButtons('Close');
+  await restartApp(device);
+  expect(screen.getByRole('button', { name: 'New collection' })).toBeOnTheScreen();
 });
 
 test('a failed start offers Retry', async () => {
   const { interceptor } = await renderApp({ onDeviceCall: failCall });
   interceptor.onCall = null;
-  await pressButton('Retry');
+  await pressButtons('Retry');
   expect(screen.getByText('No collections yet')).toBeOnTheScreen();
 });
 
 test('a failed render offers Retry', async () => {
   await renderApp();
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  await FieldFrame.withImplementation(failCall, () => pressButton('Create'));
+  await FieldFrame.withImplementation(failCall, () => pressButtons('Create'));
   consoleError.mockRestore();
-  await pressButton('Retry');
+  await pressButtons('Retry');
   expect(screen.getByText('No collections yet')).toBeOnTheScreen();
 });
 
@@ -127,7 +130,7 @@ test('a screen reader can move a collection up', async () => {
 
 test('Back closes the menu and stays on the screen', async () => {
   const { pressBack } = await openAllTypes();
-  await pressButton('Menu');
+  await pressButtons('Menu');
   await pressBack();
   expect(screen.queryByText('Export PDF')).toBeNull();
   expect(screen.getByRole('button', { name: 'Add item' })).toBeOnTheScreen();

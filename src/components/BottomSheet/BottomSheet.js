@@ -16,7 +16,7 @@ const ENTRY_OFFSET = 48;
 const ENTRY_DURATION_MS = 180;
 
 /** Fills its parent, so it is either a transparent route or the content of a SheetPortal. */
-const BottomSheet = ({ title, onClose, footer, keepsKeyboard, children }) => {
+const BottomSheet = ({ title, onClose, footer, children }) => {
   const palette = usePalette();
   const { t } = useLocalization();
   const insets = useSafeAreaInsets();
@@ -31,7 +31,7 @@ const BottomSheet = ({ title, onClose, footer, keepsKeyboard, children }) => {
     <ModalLayer
       title={title}
       onDismiss={onClose}
-      keepsKeyboard={keepsKeyboard}
+
       style={[styles.layer, { paddingTop: insets.top + spacing.regular }]}
     >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.keyboardArea}>

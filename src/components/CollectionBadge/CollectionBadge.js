@@ -1,8 +1,8 @@
-import { DEFAULT_ICON } from '../../constants/appearance';
+import { getCollectionIconName } from '../../constants/appearance';
 import IconBadge from '../IconBadge/IconBadge';
 
 const CollectionBadge = ({ collection, size }) => (
-  <IconBadge icon={`${collection.icon ?? DEFAULT_ICON}-outline`} accent={collection.color} size={size} />
+  <IconBadge icon={getCollectionIconName(collection)} accent={collection.color} size={size} />
 );
 
 export default CollectionBadge;

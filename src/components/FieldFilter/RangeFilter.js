@@ -1,12 +1,14 @@
 import mapValues from 'lodash/mapValues';
 import { useState } from 'react';
+import { MAX_DECIMALS } from '../../constants/limits';
 import { useLocalization } from '../../context/PreferencesContext';
 import { parseInput, toInput } from '../../fieldTypes/values';
 import FieldInput from '../FieldInput/FieldInput';
 
 const RangeFilter = ({ field, filter, onChange }) => {
   const localization = useLocalization();
-  const boundField = { ...field, required: false };
+  // A bound is not a stored value: it is optional, and keeps decimals that the field would round away.
+  const boundField = { ...field, required: false, options: { ...field.options, maxDecimals: MAX_DECIMALS } };
   const [inputs, setInputs] = useState({
     min: toInput(filter?.min, field, localization),
     max: toInput(filter?.max, field, localization),

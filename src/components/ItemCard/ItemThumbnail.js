@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { DEFAULT_ICON } from '../../constants/appearance';
+import { getCollectionIconName } from '../../constants/appearance';
 import { usePalette } from '../../context/AccentContext';
 import AppIcon from '../AppIcon/AppIcon';
 import StoredPhoto from '../StoredPhoto/StoredPhoto';
@@ -12,7 +12,7 @@ const ItemThumbnail = ({ collection, fileName, iconSize, style }) => {
       {fileName ? (
         <StoredPhoto fileName={fileName} style={StyleSheet.absoluteFill} />
       ) : (
-        <AppIcon name={`${collection.icon ?? DEFAULT_ICON}-outline`} size={iconSize} color="accentText" />
+        <AppIcon name={getCollectionIconName(collection)} size={iconSize} color="accentText" />
       )}
     </View>
   );

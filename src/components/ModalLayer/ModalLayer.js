@@ -5,15 +5,15 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
 
 /** The scrim under a dialog or sheet. A tap on it, Android's Back and VoiceOver's escape gesture call `onDismiss`. */
-const ModalLayer = ({ title, onDismiss, keepsKeyboard = false, style, children }) => {
+const ModalLayer = ({ title, onDismiss, style, children }) => {
   const palette = usePalette();
   useAnnouncement(title);
 
   useBackButton(true, onDismiss);
 
   useEffect(() => {
-    if (!keepsKeyboard) Keyboard.dismiss();
-  }, [keepsKeyboard]);
+    Keyboard.dismiss();
+  }, []);
 
   return (
     <View

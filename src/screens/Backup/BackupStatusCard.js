@@ -25,12 +25,12 @@ const BackupStatusCard = () => {
   const { status } = useBackupStatus();
   if (!status) return null;
 
-  const isCovered = status.lastBackupAt && !status.isReminderDue;
+  const isBackupCurrent = status.lastBackupAt && !status.isReminderDue;
   return (
     <Panel variant="row">
       <IconBadge
-        icon={isCovered ? 'shield-checkmark-outline' : 'shield-outline'}
-        accent={isCovered ? NAMED_COLORS.green : NAMED_COLORS.orange}
+        icon={isBackupCurrent ? 'shield-checkmark-outline' : 'shield-outline'}
+        accent={isBackupCurrent ? NAMED_COLORS.green : NAMED_COLORS.orange}
       />
       <TitledText
         title={describeLastBackup(status.lastBackupAt, localization)}

@@ -26,12 +26,15 @@ const CollectionListScreen = ({ navigation }) => {
   const [search, setSearch] = useState('');
   useDraftOffer();
 
-  const handleCreate = () => navigation.navigate(ROUTES.COLLECTION_EDITOR);
+  const handleCreate = () => {
+    setSearch('');
+    navigation.navigate(ROUTES.COLLECTION_EDITOR);
+  };
   const handleOpenBackup = () => navigation.navigate(ROUTES.BACKUP);
 
   // A filter left from an earlier visit would hide items without the user expecting it.
-  const handleOpen = (collectionId, itemId) => {
-    updateView(collectionId, { search: search.trim(), filters: [] });
+  const handleOpen = (collectionId, { itemId, criteria } = {}) => {
+    updateView(collectionId, criteria ?? { search: search.trim(), filters: [] });
     navigation.navigate(itemId ? ROUTES.ITEM_DETAIL : ROUTES.ITEM_LIST, { collectionId, itemId });
   };
 

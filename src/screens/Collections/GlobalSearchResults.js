@@ -7,31 +7,33 @@ import NoMatches from '../../components/NoMatches/NoMatches';
 import QueryResult from '../../components/QueryResult/QueryResult';
 import TitledText from '../../components/TitledText/TitledText';
 import Touchable from '../../components/Touchable/Touchable';
+import YearFilterOffers from '../../components/YearFilterOffers/YearFilterOffers';
 import { AccentProvider } from '../../context/AccentContext';
 import { useLocalization } from '../../context/PreferencesContext';
 import { useGlobalSearch } from '../../hooks/useSearchQueries';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 
-const ResultGroup = ({ result: { collection, count, hits }, onOpen }) => {
+const ResultGroup = ({ result: { collection, count, hits, yearOffers }, onOpen }) => {
   const { t } = useLocalization();
   return (
     <AccentProvider accent={collection.color}>
       <View style={styles.group}>
-        <Touchable onPress={() => onOpen(collection.id)} style={styles.header}>
+        <Touchable onPress={() => onOpen(collection.id, { criteria: yearOffers[0]?.criteria })} style={styles.header}>
           <CollectionBadge collection={collection} size={32} />
           <TitledText title={collection.name} />
           <AppText variant="label" color="accentText">
-            {t('counts.matches', { count })}
+            {count > 0 && t('counts.matches', { count })}
           </AppText>
           <AppIcon name="chevron-forward" size={16} color="accentText" />
         </Touchable>
+        <YearFilterOffers offers={yearOffers} onSelect={(criteria) => onOpen(collection.id, { criteria })} />
         {hits.map(({ item, match }) => (
           <ItemCard
             key={item.id}
             collection={collection}
             item={item}
             caption={match && t('common.labelled', { label: match.field.label, value: match.excerpt })}
-            onPress={() => onOpen(collection.id, item.id)}
+            onPress={() => onOpen(collection.id, { itemId: item.id })}
           />
         ))}
       </View>

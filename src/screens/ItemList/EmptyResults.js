@@ -1,23 +1,12 @@
-import ActionButton from '../../components/ActionButton/ActionButton';
 import NoMatches from '../../components/NoMatches/NoMatches';
-import { useLocalization } from '../../context/PreferencesContext';
+import YearFilterOffers from '../../components/YearFilterOffers/YearFilterOffers';
 import { useYearFilterSuggestions } from '../../hooks/useSearchQueries';
-import { describeFilter } from '../../services/views/viewDescription';
-import { setFilter } from '../../services/views/viewModel';
 
 const EmptyResults = ({ collection, view, onChange }) => {
-  const localization = useLocalization();
-  const { data: suggestions = [] } = useYearFilterSuggestions(collection, view);
+  const { data: offers = [] } = useYearFilterSuggestions(collection, view);
   return (
     <NoMatches onClear={() => onChange({ search: '', filters: [] })}>
-      {suggestions.map(({ field, filter, count }) => (
-        <ActionButton
-          key={field.id}
-          icon="funnel-outline"
-          label={`${describeFilter(filter, [field], localization)} · ${localization.t('counts.items', { count })}`}
-          onPress={() => onChange({ search: '', filters: setFilter(view.filters, filter) })}
-        />
-      ))}
+      <YearFilterOffers offers={offers} onSelect={onChange} />
     </NoMatches>
   );
 };

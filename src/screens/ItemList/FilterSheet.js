@@ -38,6 +38,7 @@ const FilterSheet = ({ collection, view, onChange, onClose }) => {
         collection={collection}
         {...renaming}
         onRenamed={handleRenamed}
+        onUndone={() => onChange({ filters })}
         onClose={() => setRenaming(null)}
       />
     );

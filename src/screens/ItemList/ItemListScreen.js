@@ -5,7 +5,7 @@ import QueryResult from '../../components/QueryResult/QueryResult';
 import ScreenFrame from '../../components/ScreenFrame/ScreenFrame';
 import SearchBox from '../../components/SearchBox/SearchBox';
 import StatusMessage from '../../components/StatusMessage/StatusMessage';
-import { DEFAULT_ICON } from '../../constants/appearance';
+import { getCollectionIconName } from '../../constants/appearance';
 import { ROUTES } from '../../constants/routes';
 import { useRouteCollection } from '../../context/CollectionContext';
 import { useLocalization } from '../../context/PreferencesContext';
@@ -29,6 +29,9 @@ const ItemListScreen = ({ navigation }) => {
   const { selectedIds, selectItems, endSelection } = useSelectionStore();
   const itemIds = query.data?.itemIds ?? [];
 
+  // A bulk action never reaches a selected item that the view has come to hide.
+  const listedSelection = selectedIds && itemIds.filter((id) => selectedIds.has(id));
+
   usePersistedSortAndLayout(collectionId, view, !query.isPlaceholderData);
   useBackButton(selectedIds !== null, endSelection);
   useEffect(() => endSelection, [endSelection]);
@@ -38,12 +41,6 @@ const ItemListScreen = ({ navigation }) => {
     (itemId) => navigation.navigate(ROUTES.ITEM_DETAIL, { collectionId, itemId }),
     [navigation, collectionId],
   );
-
-  // A bulk action must never reach selected items that a new search or filter hides.
-  const handleViewChange = (changes) => {
-    if (selectedIds && ('search' in changes || 'filters' in changes)) selectItems([]);
-    updateView(changes);
-  };
 
   const renderContent = () => {
     if (!collection.fields.length) {
@@ -59,7 +56,7 @@ const ItemListScreen = ({ navigation }) => {
     if (!collection.itemCount && !itemIds.length) {
       return (
         <StatusMessage
-          icon={`${collection.icon ?? DEFAULT_ICON}-outline`}
+          icon={getCollectionIconName(collection)}
           title={t('list.noItems')}
           message={t('list.noItemsMessage')}
         >
@@ -72,9 +69,9 @@ const ItemListScreen = ({ navigation }) => {
         <SearchBox
           placeholder={t('list.search', { count: collection.itemCount })}
           value={view.search}
-          onChange={(search) => handleViewChange({ search })}
+          onChange={(search) => updateView({ search })}
         />
-        <ViewToolbar collection={collection} view={view} isBusy={query.isPlaceholderData} onChange={handleViewChange} />
+        <ViewToolbar collection={collection} view={view} isBusy={query.isPlaceholderData} onChange={updateView} />
         <QueryResult query={query}>
           {({ criteria }) =>
             itemIds.length ? (
@@ -86,7 +83,7 @@ const ItemListScreen = ({ navigation }) => {
                 onOpenItem={handleOpenItem}
               />
             ) : (
-              <EmptyResults collection={collection} view={criteria} onChange={handleViewChange} />
+              <EmptyResults collection={collection} view={criteria} onChange={updateView} />
             )
           }
         </QueryResult>
@@ -97,7 +94,7 @@ const ItemListScreen = ({ navigation }) => {
 
   const frameProps = selectedIds
     ? {
-        title: t('bulk.selected', { count: selectedIds.size }),
+        title: t('bulk.selected', { count: listedSelection.length }),
         leading: (
           <IconAction icon="close" label={t('bulk.endSelection')} color="onHeader" size={24} onPress={endSelection} />
         ),
@@ -109,7 +106,7 @@ const ItemListScreen = ({ navigation }) => {
             onPress={() => selectItems(itemIds)}
           />
         ),
-        footer: <SelectionActions collection={collection} selectedIds={selectedIds} onDone={endSelection} />,
+        footer: <SelectionActions collection={collection} itemIds={listedSelection} onDone={endSelection} />,
       }
     : {
         title: collection.name,

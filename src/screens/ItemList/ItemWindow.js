@@ -20,8 +20,8 @@ const ItemWindow = ({ collection, itemIds, criteria, layout, onOpenItem }) => {
   const { width } = useWindowDimensions();
   const list = useRef(null);
   const criteriaKey = JSON.stringify(criteria);
-  const [growth, setGrowth] = useState(null);
-  const rowLimit = growth?.criteriaKey === criteriaKey ? growth.rowLimit : INITIAL_ROW_LIMIT;
+  const [limitState, setLimitState] = useState(null);
+  const rowLimit = limitState?.criteriaKey === criteriaKey ? limitState.rowLimit : INITIAL_ROW_LIMIT;
   const data = useMemo(() => itemIds.slice(0, rowLimit), [itemIds, rowLimit]);
   const columnCount = layout === 'grid' ? Math.max(2, Math.floor(width / MIN_TILE_WIDTH)) : 1;
 
@@ -51,7 +51,7 @@ const ItemWindow = ({ collection, itemIds, criteria, layout, onOpenItem }) => {
       renderItem={renderItem}
       numColumns={columnCount}
       ListHeaderComponent={isViewFiltered(criteria) ? countLabel : null}
-      onEndReached={() => rowLimit < itemIds.length && setGrowth({ criteriaKey, rowLimit: 2 * rowLimit })}
+      onEndReached={() => rowLimit < itemIds.length && setLimitState({ criteriaKey, rowLimit: 2 * rowLimit })}
       onEndReachedThreshold={8}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"

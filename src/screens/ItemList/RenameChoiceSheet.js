@@ -6,12 +6,12 @@ import { useLocalization } from '../../context/PreferencesContext';
 import { useItemActions } from '../../hooks/useItemActions';
 import { useValueInput } from '../../hooks/useValueInput';
 
-const RenameChoiceSheet = ({ collection, field, value, onRenamed, onClose }) => {
+const RenameChoiceSheet = ({ collection, field, value, onRenamed, onUndone, onClose }) => {
   const { t } = useLocalization();
   const { renameChoice } = useItemActions(collection);
   const { inputProps, submitValue } = useValueInput(field, value);
   const handleRename = () =>
-    submitValue(async (newValue) => (await renameChoice(field, value, newValue)) && onRenamed(newValue));
+    submitValue(async (newValue) => (await renameChoice(field, value, newValue, onUndone)) && onRenamed(newValue));
 
   return (
     <BottomSheet

@@ -5,14 +5,14 @@ import { useLocalization } from '../../context/PreferencesContext';
 import { useItemActions } from '../../hooks/useItemActions';
 import BulkEditSheet from './BulkEditSheet';
 
-const SelectionActions = ({ collection, selectedIds, onDone }) => {
+const SelectionActions = ({ collection, itemIds, onDone }) => {
   const { t } = useLocalization();
   const { setFieldValue, deleteItems } = useItemActions(collection);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const count = selectedIds.size;
+  const count = itemIds.length;
 
-  const handleDelete = async () => (await deleteItems([...selectedIds], t('bulk.deleteTitle', { count }))) && onDone();
-  const handleApply = async (field, value) => (await setFieldValue(field, [...selectedIds], value)) && onDone();
+  const handleDelete = async () => (await deleteItems(itemIds, t('bulk.deleteTitle', { count }))) && onDone();
+  const handleApply = async (field, value) => (await setFieldValue(field, itemIds, value)) && onDone();
 
   return (
     <>

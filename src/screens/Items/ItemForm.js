@@ -1,6 +1,3 @@
-import { useFormState } from 'react-hook-form';
-import ButtonRow from '../../components/ButtonRow/ButtonRow';
-import ErrorNotice from '../../components/ErrorNotice/ErrorNotice';
 import Notice from '../../components/Notice/Notice';
 import BackAction from '../../components/ScreenFrame/BackAction';
 import ScreenFrame from '../../components/ScreenFrame/ScreenFrame';
@@ -9,16 +6,8 @@ import { useLocalization } from '../../context/PreferencesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFocusChain } from '../../hooks/useFocusChain';
 import { useItemForm } from '../../hooks/useItemForm';
-import { getInputName } from '../../services/itemFormModel';
 import ItemFormField from './ItemFormField';
-
-/** Names the invalid fields next to Save, since they may be scrolled out of sight. */
-const ErrorSummary = ({ control, fields }) => {
-  const { t } = useLocalization();
-  const { errors } = useFormState({ control });
-  const labels = fields.filter((field) => errors[getInputName(field)]).map(({ label }) => label);
-  return labels.length > 0 && <ErrorNotice message={t('form.checkFields', { labels: labels.join(', ') })} />;
-};
+import ItemFormFooter from './ItemFormFooter';
 
 /** `savedCount` is the number of items that "Save and add next" saved before this form. */
 const ItemForm = ({ collection, item, initialInputs, savedCount, pinnedUuids, onTogglePin, onFinish, onAddNext }) => {
@@ -30,21 +19,16 @@ const ItemForm = ({ collection, item, initialInputs, savedCount, pinnedUuids, on
   const savedMessage = isFollowUp && t('form.savedSoFar', { count: savedCount });
   useAnnouncement(savedMessage);
 
-  // An untouched follow-up form is not an item: a double tap adds nothing, and Save ends the series.
-  const isUntouchedFollowUp = isFollowUp && !hasChanges;
-  const handleSave = () => (isUntouchedFollowUp ? onFinish() : submitForm(onFinish));
-  const handleSaveAndAddNext = () => !isUntouchedFollowUp && submitForm(onAddNext);
-
   const footer = (
-    <>
-      <ErrorSummary control={control} fields={collection.fields} />
-      <ButtonRow
-        buttons={[
-          !item && { variant: 'outlined', label: t('form.saveAndAddNext'), onPress: handleSaveAndAddNext },
-          { label: t('common.save'), onPress: handleSave },
-        ]}
-      />
-    </>
+    <ItemFormFooter
+      control={control}
+      fields={collection.fields}
+      isNewItem={!item}
+      isUntouchedFollowUp={isFollowUp && !hasChanges}
+      onSave={() => submitForm(onFinish)}
+      onSaveAndAddNext={() => submitForm(onAddNext)}
+      onClose={onFinish}
+    />
   );
 
   return (

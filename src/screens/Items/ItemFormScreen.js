@@ -5,8 +5,10 @@ import StatusMessage from '../../components/StatusMessage/StatusMessage';
 import { ROUTES } from '../../constants/routes';
 import { useRouteCollection } from '../../context/CollectionContext';
 import { useLocalization } from '../../context/PreferencesContext';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useItem } from '../../hooks/useItems';
 import { usePinnedFields } from '../../hooks/usePinnedFields';
+import { useView } from '../../hooks/useView';
 import { pickInputs } from '../../services/itemFormModel';
 import ItemForm from './ItemForm';
 
@@ -15,9 +17,11 @@ const ItemFormScreen = ({ navigation, route }) => {
   const { itemId, prefilledInputs } = route.params;
   const { t } = useLocalization();
   const collection = useRouteCollection();
+  const { view, updateView } = useView(collection);
+  const { showSnackbar } = useFeedback();
   const itemQuery = useItem(collection, itemId);
   const { pinnedUuids, togglePin } = usePinnedFields(collection);
-  const [{ savedCount, initialInputs }, setSeries] = useState({ savedCount: 0, initialInputs: prefilledInputs });
+  const [{ savedCount, initialInputs }, setEntryState] = useState({ savedCount: 0, initialInputs: prefilledInputs });
 
   if (itemId && !itemQuery.data) {
     return (
@@ -30,6 +34,9 @@ const ItemFormScreen = ({ navigation, route }) => {
   }
 
   const handleFinish = () => {
+    // A new item must not look lost under the search that failed to find it.
+    if (!itemId) updateView({ search: '' });
+    if (!itemId && view.filters.length) showSnackbar(t('form.savedUnderFilters'));
     // An item opened from Home's search has no list beneath it.
     const hasList = navigation.getState().routes.some(({ name }) => name === ROUTES.ITEM_LIST);
     if (hasList) navigation.popTo(ROUTES.ITEM_LIST, undefined, { merge: true });
@@ -38,7 +45,7 @@ const ItemFormScreen = ({ navigation, route }) => {
 
   const handleAddNext = (formValues) => {
     const pinnedFields = collection.fields.filter(({ uuid }) => pinnedUuids.includes(uuid));
-    setSeries({ savedCount: savedCount + 1, initialInputs: pickInputs(formValues, pinnedFields) });
+    setEntryState({ savedCount: savedCount + 1, initialInputs: pickInputs(formValues, pinnedFields) });
   };
 
   return (

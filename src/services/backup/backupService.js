@@ -56,7 +56,7 @@ export const createBackupService = ({ device, database, photos, storage }) => {
       database.runExclusive(async (db) => {
         await storage.requireFreeSpace(byteCount);
         backup.revision = await selectLatestRevision(db);
-        backup.missingPhotoCount = await writeBackup({
+        await writeBackup({
           db,
           collections: await selectCatalogue(db),
           exportedAt: backup.exportedAt,
@@ -98,7 +98,7 @@ export const createBackupService = ({ device, database, photos, storage }) => {
         });
       }),
 
-    /** Returns `{ uri, fileName, mimeType, missingPhotoCount }`, to share and then pass to confirmBackupSaved. */
+    /** Returns `{ uri, fileName, mimeType }`, to share and then pass to confirmBackupSaved. */
     createBackup: (job = createJob()) => writeBackupFile('yyyy-MM-dd', job),
 
     /** Writes a backup into a directory from `device.documents.pickDirectory`, and verifies the size of the copy. */

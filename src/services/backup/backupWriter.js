@@ -28,7 +28,7 @@ const readValueRecords = async (db, { fields }, itemIds) =>
     fields.filter(({ id }) => id in item.values).map((field) => toValueRecord(item, field, item.values[field.id])),
   );
 
-/** Streams the whole backup through `writeText`, a batch or a photo at a time. Returns the number of missing photos. */
+/** Streams the whole backup through `writeText`, a batch or a photo at a time. */
 export const writeBackup = async ({ db, collections, exportedAt, readPhotoBase64, writeText, recordJob, photoJob }) => {
   const writeRecordSection = async (name, readRecords, job) => {
     let separator = '';
@@ -49,15 +49,14 @@ export const writeBackup = async ({ db, collections, exportedAt, readPhotoBase64
   await writeRecordSection('values', readValueRecords, recordJob.createPhase(0.1, 1));
 
   const photoNames = await selectPhotoNames(db);
-  let writtenCount = 0;
+  let photoSeparator = '';
   await writeText(',"images":{');
   for (const [index, fileName] of photoNames.entries()) {
     await photoJob.reportProgress(index / photoNames.length);
     const base64 = await readPhotoBase64(fileName);
     if (!base64) continue;
-    await writeText(`${writtenCount ? ',' : ''}${JSON.stringify(fileName)}:"${base64}"`);
-    writtenCount += 1;
+    await writeText(`${photoSeparator}${JSON.stringify(fileName)}:"${base64}"`);
+    photoSeparator = ',';
   }
   await writeText('}}');
-  return photoNames.length - writtenCount;
 };

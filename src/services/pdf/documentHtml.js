@@ -11,13 +11,13 @@ const LAYOUT_FACTORIES = { table: createTableLayout, catalogue: createCatalogueL
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
 const renderHeader = ({ collection, view, items, localization }) => {
-  const facts = compact([
+  const metadataParts = compact([
     localization.formatDate(toLocalIsoDate(new Date())),
     describeItemCount(items.length, collection, view, localization),
     describeCriteria(view, collection.fields, localization),
   ]);
   const description = collection.description ? `<p dir="auto">${escapeHtml(collection.description)}</p>` : '';
-  return `<header><h1 dir="auto">${escapeHtml(collection.name)}</h1>${description}<p class="muted">${escapeHtml(facts.join(' · '))}</p></header>`;
+  return `<header><h1 dir="auto">${escapeHtml(collection.name)}</h1>${description}<p class="muted">${escapeHtml(metadataParts.join(' · '))}</p></header>`;
 };
 
 const renderTotals = ({ totals, localization: { t } }) => {

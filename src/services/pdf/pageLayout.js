@@ -90,8 +90,8 @@ export const planTable = ({ fields, items, totals, hasThumbnails, regionCode, lo
     ].map((width) => width + CELL_PADDING_CHARACTERS);
     return { page, fontSize, tableWidth, leadingWidths, availableWidth: tableWidth - sumBy(leadingWidths) };
   });
-  const comfortableWidth = sumBy(columns, ({ minWidth, preferredWidth }) => (2 * minWidth + preferredWidth) / 3);
-  const format = formats.find(({ availableWidth }) => comfortableWidth <= availableWidth) ?? formats.at(-1);
+  const targetWidth = sumBy(columns, ({ minWidth, preferredWidth }) => (2 * minWidth + preferredWidth) / 3);
+  const format = formats.find(({ availableWidth }) => targetWidth <= availableWidth) ?? formats.at(-1);
   while (sumBy(columns, 'minWidth') > format.availableWidth) columns.pop();
 
   const columnFields = columns.map(({ field }) => field);

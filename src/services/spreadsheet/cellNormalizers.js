@@ -89,12 +89,12 @@ const normalizeDate = (cell) =>
 const NORMALIZERS = { number: normalizeNumber, date: normalizeDate, year: treatZeroAsBlank, stars: treatZeroAsBlank };
 
 /**
- * Reads a filled cell for `field`. Returns `{ value, input, isMisfit }`; a placeholder has a null value and is no misfit.
+ * Reads a filled cell for `field`. Returns `{ value, input, isMismatch }`; a placeholder has a null value and is no mismatch.
  * `conventions` is `{ decimalMark, dateOrder }`.
  */
 export const readCell = (cell, field, conventions) => {
   const normalizeCell = NORMALIZERS[getFieldType(field).inputKind] ?? getCellText;
   const input = normalizeCell(cell, field, conventions);
   const { value } = parseInput(input, field, conventions);
-  return { value, input, isMisfit: value === null && input !== '' && !PLACEHOLDER.test(getCellText(cell)) };
+  return { value, input, isMismatch: value === null && input !== '' && !PLACEHOLDER.test(getCellText(cell)) };
 };

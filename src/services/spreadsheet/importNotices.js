@@ -6,10 +6,10 @@ const MAX_QUOTE_LENGTH = 40;
 /** What the import will do to one column beyond reading it as written. */
 export const listColumnNotices = ({ field, report }, t) =>
   compact([
-    report.misfitCount &&
-      t('import.notices.misfits', {
-        count: report.misfitCount,
-        example: truncateText(report.misfitExample, MAX_QUOTE_LENGTH),
+    report.mismatchCount &&
+      t('import.notices.mismatches', {
+        count: report.mismatchCount,
+        example: truncateText(report.mismatchExample, MAX_QUOTE_LENGTH),
       }),
     report.placeholderCount && t('import.notices.placeholders', { count: report.placeholderCount }),
     report.roundedCount &&

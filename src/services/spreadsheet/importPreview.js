@@ -26,7 +26,7 @@ const inspectColumn = (column, field, conventions) => {
   const report = {
     samples: [],
     valueCount: 0,
-    misfitCount: 0,
+    mismatchCount: 0,
     placeholderCount: 0,
     roundedCount: 0,
     shortYearCount: 0,
@@ -37,10 +37,10 @@ const inspectColumn = (column, field, conventions) => {
   const isDate = getFieldType(field).inputKind === 'date';
 
   for (const { cell, count } of column.entries) {
-    const { value, input, isMisfit } = readCell(cell, field, conventions);
-    if (isMisfit) report.misfitExample ??= getCellText(cell);
+    const { value, input, isMismatch } = readCell(cell, field, conventions);
+    if (isMismatch) report.mismatchExample ??= getCellText(cell);
     if (value === null) {
-      report[isMisfit ? 'misfitCount' : 'placeholderCount'] += count;
+      report[isMismatch ? 'mismatchCount' : 'placeholderCount'] += count;
       continue;
     }
     report.valueCount += count;

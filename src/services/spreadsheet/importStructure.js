@@ -37,7 +37,7 @@ const addOverflowField = (fields, field, mappedUuids, { createUuid, t }) => {
   return overflowField;
 };
 
-/** Returns the `structure` to save, and `targets`: each mapping with its `fieldUuid` and, for misfits, `overflowUuid`. */
+/** Returns the `structure` to save, and `targets`: each mapping with its `fieldUuid` and, for mismatches, `overflowUuid`. */
 export const buildImportStructure = ({ table, plan, mappings, collection }, { createUuid, t }) => {
   const orderedMappings = sortBy(mappings, ({ index }) => index !== plan.titleIndex);
   const listedMappings = collection
@@ -55,7 +55,7 @@ export const buildImportStructure = ({ table, plan, mappings, collection }, { cr
   });
 
   const mappedUuids = targets.map(({ fieldUuid }) => fieldUuid);
-  for (const target of targets.filter(({ report }) => report.misfitCount > 0)) {
+  for (const target of targets.filter(({ report }) => report.mismatchCount > 0)) {
     target.overflowUuid = addOverflowField(fields, target.field, mappedUuids, { createUuid, t }).uuid;
     mappedUuids.push(target.overflowUuid);
   }

@@ -8,13 +8,13 @@ import { appendItems, unifySpellings } from '../itemWriter';
 import { readCell } from './cellNormalizers';
 import { getCellText } from './cells';
 
-/** Reads one row into values by field id. A misfit goes, as written, into its column's overflow field. */
+/** Reads one row into values by field id. A mismatch goes, as written, into its column's overflow field. */
 const readRow = (row, targets) => {
   const values = {};
   for (const { index, field, overflowField, readingField, conventions } of targets) {
     if (!row[index]) continue;
-    const { value, isMisfit } = readCell(row[index], readingField, conventions);
-    if (isMisfit) values[overflowField.id] = getCellText(row[index]);
+    const { value, isMismatch } = readCell(row[index], readingField, conventions);
+    if (isMismatch) values[overflowField.id] = getCellText(row[index]);
     else if (value !== null) values[field.id] = value;
   }
   return values;

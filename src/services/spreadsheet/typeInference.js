@@ -6,7 +6,7 @@ import { readCell, splitQuantity } from './cellNormalizers';
 import { getCellText } from './cells';
 import { isHeaderWord, readHeaderHints, splitHeaderWords } from './headerHints';
 
-const MAX_MISFIT_SHARE = 0.05;
+const MAX_MISMATCH_SHARE = 0.05;
 const MIN_UNHINTED_YEAR = 1450;
 const MAX_UNHINTED_YEAR = 2100;
 const MAX_SINGLE_LINE_LENGTH = 120;
@@ -51,17 +51,17 @@ export const createTrialField = (column, type) => {
 /** The values of the column as `field`, or null when more than 5% of its filled cells do not fit. */
 const tryReadColumn = (column, field, conventions) => {
   const values = [];
-  let misfitCount = 0;
+  let mismatchCount = 0;
   let valueCount = 0;
   for (const { cell, count } of column.entries) {
-    const { value, isMisfit } = readCell(cell, field, conventions);
-    if (isMisfit) misfitCount += count;
-    if (misfitCount > column.filledCount * MAX_MISFIT_SHARE) return null;
+    const { value, isMismatch } = readCell(cell, field, conventions);
+    if (isMismatch) mismatchCount += count;
+    if (mismatchCount > column.filledCount * MAX_MISMATCH_SHARE) return null;
     if (value === null) continue;
     values.push(value);
     valueCount += count;
   }
-  return misfitCount <= (valueCount + misfitCount) * MAX_MISFIT_SHARE ? values : null;
+  return mismatchCount <= (valueCount + mismatchCount) * MAX_MISMATCH_SHARE ? values : null;
 };
 
 const isIdentifierColumn = (column, hints) =>
@@ -123,7 +123,7 @@ const TYPE_RULES = [
 
 const inferTextType = ({ column, hints, isIdentifier }) => {
   const longShare = getMatchShare(column, (text) => text.length > MAX_SINGLE_LINE_LENGTH);
-  if (hints.notes || longShare > MAX_MISFIT_SHARE || hasCellMatching(column, /\n/)) return 'multiline';
+  if (hints.notes || longShare > MAX_MISMATCH_SHARE || hasCellMatching(column, /\n/)) return 'multiline';
   const isRepetitive = column.entries.length <= column.filledCount / 2;
   return isRepetitive && !isIdentifier ? 'smartChoice' : 'text';
 };

@@ -6,7 +6,7 @@ import { isViewFiltered } from './viewModel';
 const describeRange = ({ min = null, max = null }, field, localization) => {
   const { t } = localization;
   const type = getFieldType(field);
-  const formatBound = (bound) => (type.displayKind === 'stars' ? `${bound}★` : formatValue(bound, field, localization));
+  const formatBound = (bound) => (type.formatBound ?? type.formatValue)(bound, field, localization);
   if (max === null) return t('filters.atLeast', { min: formatBound(min) });
   if (min === null) return t('filters.atMost', { max: formatBound(max) });
 

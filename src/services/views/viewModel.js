@@ -79,8 +79,11 @@ export const getSavedViews = ({ settings, fields }) =>
 export const getInitialView = ({ settings, fields }) =>
   sanitizeView({ sort: settings[SETTINGS.SORT], layout: settings[SETTINGS.LAYOUT] }, fields);
 
-export const findActiveSavedView = (collection, view) =>
-  getSavedViews(collection).find((savedView) => isEqual(savedView, toSavedView(savedView.name, view)));
+/** The default view is never named: a saved view equals it once the fields of its filters are deleted. */
+export const findActiveSavedView = (collection, view) => {
+  const isSameAs = (other) => isEqual(toSavedView('', view), toSavedView('', other));
+  return isSameAs(DEFAULT_VIEW) ? undefined : getSavedViews(collection).find(isSameAs);
+};
 
 /** Makes a filter on the smart choice `oldValue` follow its rename. */
 export const renameFilterValue = (filters, field, oldValue, newValue) => {

@@ -4,7 +4,7 @@ import { createNodeDevice } from '../../../dev/node/nodeDevice';
 import { phoneDevice } from '../../../src/device';
 import { useViewStore } from '../../../src/store/viewStore';
 import { createDeviceInterceptor } from '../../support/deviceInterceptor';
-import { startTestServices } from '../../support/testServices';
+import { addCollection, startTestServices } from '../../support/testServices';
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -47,9 +47,26 @@ export const renderApp = async ({ seedData, onDeviceCall = null } = {}) => {
   return { device, interceptor, pressBack };
 };
 
-export const pressButton = async (name) => {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+/** Renders the app with the collection of addCollection, and opens it. */
+export const openCollection = async (fields, rows) => {
+  const app = await renderApp({ seedData: (services) => addCollection(services, fields, rows) });
+  await pressButtons(/Coins/);
+  return app;
+};
+
+export const restartApp = async (device) => {
+  screen.unmount();
   await settleScreen();
+  render(<App device={device} />);
+  await settleScreen();
+};
+
+/** Presses the topmost button of each name in turn. */
+export const pressButtons = async (...names) => {
+  for (const name of names) {
+    fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+    await settleScreen();
+  }
 };
 
 export const typeText = async (label, text) => {
