@@ -13,12 +13,31 @@ const TRANSFORMED_PACKAGES = [
 ];
 const transformIgnorePatterns = [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
 
+// These need only their imports and JSX converted, which Sucrase does many times faster than Babel.
+const SUCRASE_PACKAGES = [
+  'react-native-reanimated',
+  'react-native-worklets',
+  'react-native-gesture-handler/lib',
+  'react-native-gifted-charts',
+  'gifted-charts-core',
+  'react-native-zoom-toolkit',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@exodus/bytes',
+];
+
 const createPhoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.js'],
   // Metro bundles this package's source. Its prebuilt files hold worklets for an older Reanimated.
   moduleNameMapper: { '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src' },
+  transform: {
+    [`node_modules/(${SUCRASE_PACKAGES.join('|')})/.+\\.js$`]: [
+      '@sucrase/jest-plugin',
+      { jsxRuntime: 'automatic', production: true },
+    ],
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/support/nativeMocks.js'],
   transformIgnorePatterns,
 });

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { createContext, useContext, useEffect, useMemo, useReducer } from 'react';
-import { AppState, useColorScheme } from 'react-native';
+import { createContext, useContext, useEffect, useMemo, useReducer, useSyncExternalStore } from 'react';
+import { Appearance, AppState } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { DEFAULT_ACCENT } from '../constants/appearance';
 import { getLocalizationFor } from '../locales';
@@ -13,10 +13,15 @@ const PAPER_SETTINGS = {
   icon: ({ name, color, size }) => <Ionicons name={name} color={color} size={size} aria-hidden />,
 };
 
+const subscribeToAppearance = (onChange) => {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+};
+
 /** Provides the theme and the language. `preferenceService` is undefined when the database failed to open. */
 export const PreferencesProvider = ({ device, preferenceService, children }) => {
   const [, forceRender] = useReducer((count) => count + 1, 0);
-  const systemScheme = useColorScheme();
+  const systemScheme = useSyncExternalStore(subscribeToAppearance, Appearance.getColorScheme);
   const preferences = preferenceService?.getPreferences() ?? DEFAULT_PREFERENCES;
   const chosenScheme = preferences.theme === FOLLOW_SYSTEM ? null : preferences.theme;
   const theme = getTheme(DEFAULT_ACCENT, (chosenScheme ?? systemScheme) === 'dark');

@@ -22,11 +22,11 @@ export const countFilledValues = async (db, field, scope) => {
   return count;
 };
 
-/** total() sums with error compensation and, unlike sum(), cannot overflow. */
-export const selectNumberTotals = (db, field, scope) =>
+/** Returns `{ min, max }`, both null without values. As separate subqueries, each reads one end of the index. */
+export const selectKeyRange = (db, field, scope) =>
   db.selectRow(
-    `SELECT count(*) AS filledCount, total(key) AS sum, min(key) AS min, max(key) AS max FROM ${buildSource(scope)}`,
-    [field.id],
+    `SELECT (SELECT min(key) FROM ${buildSource(scope)}) AS min, (SELECT max(key) FROM ${buildSource(scope)}) AS max`,
+    [field.id, field.id],
   );
 
 /** The middle value of `filledCount` values, or the middle two. */
@@ -39,11 +39,13 @@ export const selectMiddleValues = async (db, field, scope, filledCount) => {
   return rows.map(({ key }) => key);
 };
 
-/** Returns `{ count, min, max }` for each of `bins`. A bin includes its `start`; only the last includes its `end`. */
+/** Returns `{ count, sum, min, max }` for each of `bins`. A bin includes its `start`; only the last includes its `end`. */
 export const selectBinContents = (db, field, scope, bins) => {
   const selects = bins.map((bin, index) => {
     const endOperator = index === bins.length - 1 ? '<=' : '<';
-    return `SELECT count(*) AS count, min(key) AS min, max(key) AS max FROM ${buildSource(scope)} AND key >= ? AND key ${endOperator} ?`;
+    // total() sums with error compensation and, unlike sum(), cannot overflow.
+    return `SELECT count(*) AS count, total(key) AS sum, min(key) AS min, max(key) AS max
+      FROM ${buildSource(scope)} AND key >= ? AND key ${endOperator} ?`;
   });
   return db.selectRows(
     selects.join(' UNION ALL '),
@@ -51,10 +53,10 @@ export const selectBinContents = (db, field, scope, bins) => {
   );
 };
 
-export const selectYearCounts = (db, field, scope) =>
-  db.selectRows(
-    `SELECT CAST(substr(key, 1, 4) AS INTEGER) AS year, sum(count) AS count
-     FROM (SELECT key, count(*) AS count FROM ${buildSource(scope)} GROUP BY key)
-     GROUP BY year ORDER BY year`,
-    [field.id],
+/** The number of values in each of `ranges`, which are inclusive `{ min, max }`. Twice as fast as GROUP BY. */
+export const selectRangeCounts = (db, field, scope, ranges) =>
+  db.selectColumn(
+    `SELECT (SELECT count(*) FROM ${buildSource(scope)} AND key BETWEEN entry.value ->> 'min' AND entry.value ->> 'max')
+     AS value FROM json_each(?) AS entry`,
+    [field.id, JSON.stringify(ranges)],
   );

@@ -6,8 +6,8 @@ import {
   createViewScope,
   selectBinContents,
   selectMiddleValues,
-  selectNumberTotals,
-  selectYearCounts,
+  selectKeyRange,
+  selectRangeCounts,
   UNLIMITED_SCOPE,
 } from '../db/statistics';
 import { selectValueGroups } from '../db/valueGroups';
@@ -18,6 +18,7 @@ import { findFilter, isViewFiltered } from './views/viewModel';
 const BIN_COUNT = 10;
 const TOP_VALUE_COUNT = 10;
 const MAX_SWATCH_COUNT = 48;
+const EMPTY_SUMMARY = { filledCount: 0, buckets: [] };
 
 // Each summariser returns `filledCount` and `buckets`. A bucket has a `count`, and the `filter` that lists its items.
 
@@ -40,14 +41,18 @@ const buildBins = (min, max) => {
 };
 
 const summarizeDistribution = async (db, field, { scope }) => {
-  const totals = await selectNumberTotals(db, field, scope);
-  if (!totals.filledCount) return { filledCount: 0, buckets: [] };
-  const [lower, upper = lower] = await selectMiddleValues(db, field, scope, totals.filledCount);
-  const bins = buildBins(totals.min, totals.max);
+  const keyRange = await selectKeyRange(db, field, scope);
+  if (keyRange.min === null) return EMPTY_SUMMARY;
+  const bins = buildBins(keyRange.min, keyRange.max);
   const contents = await selectBinContents(db, field, scope, bins);
+  const filledCount = sumBy(contents, 'count');
+  const sum = contents.reduce((total, bin) => total.plus(bin.sum), new Big(0));
+  const [lower, upper = lower] = await selectMiddleValues(db, field, scope, filledCount);
   return {
-    ...totals,
-    mean: new Big(totals.sum).div(totals.filledCount).toNumber(),
+    ...keyRange,
+    filledCount,
+    sum: sum.toNumber(),
+    mean: sum.div(filledCount).toNumber(),
     median: new Big(lower).plus(upper).div(2).toNumber(),
     buckets: contents.map(({ count, min, max }, index) => ({
       ...bins[index],
@@ -59,8 +64,13 @@ const summarizeDistribution = async (db, field, { scope }) => {
 
 /** Returns `{ value, count }` for each of `values`, including those that no item has. */
 const countEachValue = async (db, field, scope, values) => {
-  const groups = await selectValueGroups(db, field, { condition: scope, limit: values.length });
-  return values.map((value) => ({ value, count: groups.find((group) => group.value === value)?.count ?? 0 }));
+  const counts = await selectRangeCounts(
+    db,
+    field,
+    scope,
+    values.map((value) => ({ min: value, max: value })),
+  );
+  return values.map((value, index) => ({ value, count: counts[index] }));
 };
 
 const summarizeRating = async (db, field, { scope }) => {
@@ -96,14 +106,18 @@ const summarizeTopValues = async (db, field, scope, limit) => {
 };
 
 const summarizeYears = async (db, field, { scope, view }) => {
+  const keyRange = await selectKeyRange(db, field, scope);
+  if (keyRange.min === null) return EMPTY_SUMMARY;
+  const years = range(Number.parseInt(keyRange.min, 10), Number.parseInt(keyRange.max, 10) + 1);
   // A bucket's filter replaces the field's active one, so it must stay within the active range.
   const activeRange = findFilter(view.filters, field) ?? {};
-  const buckets = (await selectYearCounts(db, field, scope)).map(({ year, count }) => {
-    const yearRange = getFieldType(field).getYearRange(year);
-    const min = activeRange.min && activeRange.min > yearRange.min ? activeRange.min : yearRange.min;
-    const max = activeRange.max && activeRange.max < yearRange.max ? activeRange.max : yearRange.max;
-    return { value: year, count, filter: buildFilter(field, 'range', { min, max }) };
-  });
+  const yearRanges = years.map(getFieldType(field).getYearRange).map(({ min, max }) => ({
+    min: activeRange.min && activeRange.min > min ? activeRange.min : min,
+    max: activeRange.max && activeRange.max < max ? activeRange.max : max,
+  }));
+  const buckets = (await selectRangeCounts(db, field, scope, yearRanges))
+    .map((count, index) => ({ value: years[index], count, filter: buildFilter(field, 'range', yearRanges[index]) }))
+    .filter(({ count }) => count > 0);
   return { filledCount: sumBy(buckets, 'count'), buckets };
 };
 
