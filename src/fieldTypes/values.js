@@ -20,7 +20,7 @@ export const normalizeValue = (value) => (typeof value === 'string' ? cleanText(
 
 /** Returns `{ value, errorKey }`. `value` is null for an empty or invalid input. */
 export const parseInput = (input, field, localization) => {
-  const text = cleanText(input).replace(/\r\n?/g, '\n');
+  const text = cleanText(input.includes('\r') ? input.replace(/\r\n?/g, '\n') : input);
   if (!text) return { value: null, errorKey: validateValue(null, field) };
   const type = getFieldType(field);
   const value = type.parseInput(text, field, localization);

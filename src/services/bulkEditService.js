@@ -11,7 +11,7 @@ import { findFieldByUuid, isPhotoField } from '../fieldTypes/fieldRoles';
 import { normalizeValue } from '../fieldTypes/values';
 import { UserError } from '../utils/errors';
 import { createJob, processInBatches } from '../utils/job';
-import { markItemsUpdated, requireValidValue, unifySpellings } from './itemWriter';
+import { markItemsUpdated, requireValidValue, createSpellingUnifier } from './itemWriter';
 import { getSavedViews, renameFilterValue } from './views/viewModel';
 
 /** Sets `field` to `getNewValue(itemId, storedValue)`. Returns the previous value of each item that changed, by item id. */
@@ -58,7 +58,7 @@ export const createBulkEditService = ({ database }) => ({
         throw new Error(`field ${field.uuid} holds photos; one file cannot belong to several values`);
       const write = { field, value: normalizeValue(newValue) };
       requireValidValue(write.value, field);
-      await unifySpellings(db, [write], itemIds);
+      await createSpellingUnifier(db, itemIds)([write]);
       return { ...write, previousValues: await updateFieldValues(db, field, itemIds, () => write.value, job) };
     }),
 

@@ -7,7 +7,7 @@ import { getPhotoNames, isPhotoField } from '../fieldTypes/fieldRoles';
 import { normalizeValue } from '../fieldTypes/values';
 import { UserError } from '../utils/errors';
 import { createJob } from '../utils/job';
-import { appendItems, markItemsUpdated, requireValidValue, unifySpellings } from './itemWriter';
+import { appendItems, markItemsUpdated, requireValidValue, createSpellingUnifier } from './itemWriter';
 
 /** Validates the item as it would be stored, and returns the writes for the values that differ. */
 const buildWrites = (itemId, fields, storedValues, newValues) => {
@@ -40,7 +40,7 @@ export const createItemService = ({ device, database, photos }) => {
       const { id, replacedPhotoNames } = await database.runTransaction(async (db) => {
         const item = await loadOrCreateItem(db, collection, itemId);
         const writes = buildWrites(item.id, collection.fields, item.values, values);
-        await unifySpellings(db, writes, [item.id]);
+        await createSpellingUnifier(db, [item.id])(writes);
         await writeValues(db, writes);
         if (itemId && writes.length) await markItemsUpdated(db, [itemId]);
         // In the same transaction, or a crash would offer the saved item again as a draft.

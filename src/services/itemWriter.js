@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
 import uniq from 'lodash/uniq';
 import { SETTINGS } from '../constants/storage';
 import { recordChanges } from '../db/changes';
@@ -32,16 +33,25 @@ export const markItemsUpdated = async (db, itemIds) => {
   await recordChanges(db, 'item', itemIds, now);
 };
 
-/** Sets each smart choice in `writes` to the spelling that items outside `excludedItemIds`, or earlier writes, have. */
-export const unifySpellings = async (db, writes, excludedItemIds = []) => {
-  const choiceWrites = writes.filter(({ field, value }) => value !== null && getFieldType(field).isChoice);
-  for (const fieldWrites of Object.values(groupBy(choiceWrites, ({ field }) => field.id))) {
-    const { field } = fieldWrites[0];
-    const keys = fieldWrites.map(({ value }) => getFieldType(field).toKey(value));
-    const spellings = await selectSpellings(db, field, uniq(keys), excludedItemIds);
-    fieldWrites.forEach((write, index) => {
-      if (!spellings.has(keys[index])) spellings.set(keys[index], write.value);
-      write.value = spellings.get(keys[index]);
-    });
-  }
+/**
+ * Returns `unifySpellings(writes)`, which sets each smart choice in `writes` to the spelling that items outside
+ * `excludedItemIds`, or earlier writes, have.
+ */
+export const createSpellingUnifier = (db, excludedItemIds = []) => {
+  const getKnownSpellings = memoize(() => new Map());
+
+  return async (writes) => {
+    const choiceWrites = writes.filter(({ field, value }) => value !== null && getFieldType(field).isChoice);
+    for (const fieldWrites of Object.values(groupBy(choiceWrites, ({ field }) => field.id))) {
+      const { field } = fieldWrites[0];
+      const spellings = getKnownSpellings(field.id);
+      const keys = fieldWrites.map(({ value }) => getFieldType(field).toKey(value));
+      const stored = await selectSpellings(db, field, uniq(keys.filter((key) => !spellings.has(key))), excludedItemIds);
+      fieldWrites.forEach((write, index) => {
+        const key = keys[index];
+        if (!spellings.has(key)) spellings.set(key, stored.get(key) ?? write.value);
+        write.value = spellings.get(key);
+      });
+    }
+  };
 };

@@ -1,7 +1,8 @@
 import Big from 'big.js';
 
 // Arabic-Indic, Persian and full-width digits. Each block starts at a multiple of 16.
-const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
+const OTHER_DIGITS_AND_SIGNS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19٫．−－]/g;
+const SIGNS = { '٫': '.', '．': '.', '−': '-', '－': '-' };
 
 // Groups have three digits. Indian grouping has two digits in every group but the last.
 const buildNumberPattern = (decimalMark, groupMark) => {
@@ -14,10 +15,7 @@ const NUMBER_PATTERNS = { '.': buildNumberPattern('.', ','), ',': buildNumberPat
 
 /** Maps the digits and signs of other keypads to ASCII. */
 export const normalizeDigits = (text) =>
-  text
-    .replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/[٫．]/, '.')
-    .replace(/[−－]/, '-');
+  text.replace(OTHER_DIGITS_AND_SIGNS, (character) => SIGNS[character] ?? String(character.charCodeAt(0) % 16));
 
 /** Reads `text` with exactly `decimalMark`. Returns a plain decimal string such as "-1234.50", or null. */
 export const parseDecimalStrictly = (text, decimalMark) => {

@@ -1,5 +1,9 @@
+import memoize from 'lodash/memoize';
+
 const PRINTABLE_ASCII = /^[ -~]*$/;
 const CONTROL_CHARACTERS = /[\u0000-\u001f]/g;
+const NON_ASCII_RUNS = /[^ -~]+/g;
+const NUL_OR_SURROGATE = /[\0\ud800-\udfff]/;
 const LONE_SURROGATES = /[\ud800-\udfff]/gu;
 // Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points. Marks of other scripts are part of the letter.
 const DIACRITICS = /[\u0300-\u036f\u05b0-\u05bd\u064b-\u065f]/g;
@@ -30,7 +34,8 @@ const SEARCH_EQUIVALENTS = {
 const SEARCH_EQUIVALENT_PATTERN = new RegExp(`[${Object.keys(SEARCH_EQUIVALENTS).join('')}]`, 'g');
 
 /** Trims `text` and removes what SQLite cannot store on both platforms: NUL and unpaired surrogates. */
-export const cleanText = (text) => text.replaceAll('\0', '').replace(LONE_SURROGATES, '\ufffd').trim();
+export const cleanText = (text) =>
+  (NUL_OR_SURROGATE.test(text) ? text.replaceAll('\0', '').replace(LONE_SURROGATES, '\ufffd') : text).trim();
 
 /** Folds case and keeps accents. The result is decomposed, so that "ö" orders between "o" and "p". */
 export const foldCase = (text) => {
@@ -38,18 +43,21 @@ export const foldCase = (text) => {
   return PRINTABLE_ASCII.test(text) ? lowerCase : lowerCase.replaceAll('ς', 'σ').normalize('NFD');
 };
 
-/** Folds case, accents and typographic punctuation. */
-export const foldForSearch = (text) => {
-  // normalize() is a JNI call on Android, so ASCII skips it.
-  if (PRINTABLE_ASCII.test(text)) return text.toLowerCase();
-  return text
+const foldNonAscii = (text) =>
+  text
     .normalize('NFKD')
     .toLowerCase()
     .replace(DIACRITICS, '')
     .replace(CONTROL_CHARACTERS, ' ')
     .replace(SEARCH_EQUIVALENT_PATTERN, (character) => SEARCH_EQUIVALENTS[character])
     .normalize('NFC');
-};
+
+// normalize() is a JNI call on Android. In Latin text a run is nearly always one character, so those are cached.
+const foldCharacter = memoize(foldNonAscii);
+
+/** Folds case, accents and typographic punctuation. */
+export const foldForSearch = (text) =>
+  text.replace(NON_ASCII_RUNS, (run) => (run.length === 1 ? foldCharacter(run) : foldNonAscii(run))).toLowerCase();
 
 /** Folds like foldForSearch and drops punctuation and white space. */
 export const foldTitle = (text) => foldForSearch(text).replace(/[\p{P}\s]/gu, '');

@@ -1,21 +1,24 @@
 import sumBy from 'lodash/sumBy';
 import { getFieldType } from '../../fieldTypes';
 import { parseDecimalStrictly } from '../../utils/numberText';
-import { readCell } from './cellNormalizers';
 import { getCellText } from './cells';
+import { getEntryReader } from './columnCache';
 import { TRIAL_CONVENTIONS } from './typeInference';
 
 // The convention that each kind of input depends on.
 const CONVENTION_NAMES = { number: 'decimalMark', date: 'dateOrder' };
 const MIN_MAJORITY_SHARE = 0.95;
 
-/** Like readCell, but a number that is valid only with the other decimal mark reads as null. */
-const readCellStrictly = (cell, field, conventions) => {
-  const { value, input } = readCell(cell, field, conventions);
-  // An ordinal such as "1." says nothing about the decimal mark.
-  return typeof value === 'number' && parseDecimalStrictly(input.replace(/\.$/, ''), conventions.decimalMark) === null
-    ? null
-    : value;
+/** Returns a reader of values for which a number that is valid only with the other decimal mark is null. */
+const createStrictReader = (column, field, conventions) => {
+  const readEntry = getEntryReader(column, field, conventions);
+  return (entry) => {
+    const { value, input } = readEntry(entry);
+    // An ordinal such as "1." says nothing about the decimal mark.
+    const needsOtherMark =
+      typeof value === 'number' && parseDecimalStrictly(input.replace(/\.$/, ''), conventions.decimalMark) === null;
+    return needsOtherMark ? null : value;
+  };
 };
 
 /**
@@ -25,8 +28,10 @@ const readCellStrictly = (cell, field, conventions) => {
 export const collectEvidence = (column, field) => {
   const evidence = { name: CONVENTION_NAMES[getFieldType(field).inputKind], votes: [0, 0], ambiguity: null };
   if (!evidence.name) return evidence;
-  for (const { cell, count } of column.entries) {
-    const values = TRIAL_CONVENTIONS.map((conventions) => readCellStrictly(cell, field, conventions));
+  const readers = TRIAL_CONVENTIONS.map((conventions) => createStrictReader(column, field, conventions));
+  for (const entry of column.entries) {
+    const { cell, count } = entry;
+    const values = readers.map((readValue) => readValue(entry));
     if (values[0] === values[1]) continue;
     if (values.includes(null)) evidence.votes[values[0] === null ? 1 : 0] += count;
     else evidence.ambiguity ??= { text: getCellText(cell), values };

@@ -3,23 +3,13 @@ import { getFieldType, hasOption } from '../../fieldTypes';
 import { findFieldByUuid } from '../../fieldTypes/fieldRoles';
 import { processInPhases } from '../../utils/job';
 import { countDecimals, parseDecimal } from '../../utils/numberText';
-import { hasShortYear, readCell } from './cellNormalizers';
+import { hasShortYear } from './cellNormalizers';
 import { getCellText } from './cells';
+import { computeOnce, getEntryReader } from './columnCache';
 import { buildConventionQuestion, collectEvidence, settleConventions } from './conventions';
 import { createTrialField, narrowOptions } from './typeInference';
 
 const SAMPLE_COUNT = 3;
-
-// Results by column and settings, so that editing one column does not read the others again.
-const resultsByColumn = new WeakMap();
-
-const computeOnce = (column, keyParts, computeResult) => {
-  if (!resultsByColumn.has(column)) resultsByColumn.set(column, new Map());
-  const results = resultsByColumn.get(column);
-  const key = JSON.stringify(keyParts);
-  if (!results.has(key)) results.set(key, computeResult());
-  return results.get(key);
-};
 
 /** Reads every distinct cell as the import will, and counts what the user should be told. */
 const inspectColumn = (column, field, conventions) => {
@@ -36,8 +26,10 @@ const inspectColumn = (column, field, conventions) => {
   const isDecimal = hasOption(field.type, 'decimals');
   const isDate = getFieldType(field).inputKind === 'date';
 
-  for (const { cell, count } of column.entries) {
-    const { value, input, isMismatch } = readCell(cell, field, conventions);
+  const readEntry = getEntryReader(column, field, conventions);
+  for (const entry of column.entries) {
+    const { cell, count } = entry;
+    const { value, input, isMismatch } = readEntry(entry);
     if (isMismatch) report.mismatchExample ??= getCellText(cell);
     if (value === null) {
       report[isMismatch ? 'mismatchCount' : 'placeholderCount'] += count;
@@ -50,7 +42,7 @@ const inspectColumn = (column, field, conventions) => {
     if (isDecimal) {
       const exact = parseDecimal(input, conventions.decimalMark);
       report.maxDecimals = Math.max(report.maxDecimals, countDecimals(exact));
-      if (!new Big(exact).eq(value)) report.roundedCount += count;
+      if (countDecimals(exact) > field.options.decimals && !new Big(exact).eq(value)) report.roundedCount += count;
     }
   }
   return report;
@@ -96,7 +88,7 @@ export const previewImport = async ({ table, plan, collection, answers, localiza
         inspectColumn(column, readingField, conventions),
       );
       const field = existingField ?? { label, type, options: narrowOptions(readingField, report) };
-      return { index, field, readingField, conventions, report };
+      return { index, field, column, readEntry: getEntryReader(column, readingField, conventions), report };
     },
   );
   return { mappings };

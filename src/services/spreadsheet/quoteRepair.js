@@ -72,12 +72,13 @@ export const repairQuotes = async (text, delimiter, job) => {
     return isSuspect && lineReadings.every(Boolean) ? lineReadings : [cells];
   };
 
+  const paddedQuote = new RegExp(`(^|${escapeRegExp(delimiter)}) +"|" +(${escapeRegExp(delimiter)}|$)`);
   const lines = [];
   let offset = 0;
   for (const row of splitRows(text, readStandardRow)) {
-    const hasQuote = row.source.includes('"');
+    const isDoubtful = row.source.includes('"') && (row.cells?.length !== usualWidth || paddedQuote.test(row.source));
     lines.push(
-      hasQuote
+      isDoubtful
         ? readCellRows(row)
             .map((cells) => cells.map(quoteCell).join(delimiter))
             .join('\n')

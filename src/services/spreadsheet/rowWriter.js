@@ -4,17 +4,17 @@ import { getFieldType } from '../../fieldTypes';
 import { findFieldByUuid } from '../../fieldTypes/fieldRoles';
 import { parseInput, toInput } from '../../fieldTypes/values';
 import { processInBatches } from '../../utils/job';
-import { appendItems, unifySpellings } from '../itemWriter';
-import { readCell } from './cellNormalizers';
+import { appendItems, createSpellingUnifier } from '../itemWriter';
 import { getCellText } from './cells';
 
 /** Reads one row into values by field id. A mismatch goes, as written, into its column's overflow field. */
-const readRow = (row, targets) => {
+const readRow = (rowIndex, targets) => {
   const values = {};
-  for (const { index, field, overflowField, readingField, conventions } of targets) {
-    if (!row[index]) continue;
-    const { value, isMismatch } = readCell(row[index], readingField, conventions);
-    if (isMismatch) values[overflowField.id] = getCellText(row[index]);
+  for (const { column, field, overflowField, readEntry } of targets) {
+    const entry = column.rowEntries[rowIndex];
+    if (!entry) continue;
+    const { value, isMismatch } = readEntry(entry);
+    if (isMismatch) values[overflowField.id] = getCellText(entry.cell);
     else if (value !== null) values[field.id] = value;
   }
   return values;
@@ -79,9 +79,12 @@ export const writeRows = async (db, { collection, rows, targets, comparableField
     job.createPhase(0, matchingShare),
   );
 
+  const unifySpellings = createSpellingUnifier(db);
   let addedCount = 0;
-  await processInBatches(rows, job.createPhase(matchingShare, 1), async (batch) => {
-    const newValues = batch.map((row) => readRow(row, resolvedTargets)).filter((values) => !consumeMatch(values));
+  await processInBatches(rows, job.createPhase(matchingShare, 1), async (batch, offset) => {
+    const newValues = batch
+      .map((row, index) => readRow(offset + index, resolvedTargets))
+      .filter((values) => !consumeMatch(values));
     const itemIds = await appendItems(
       db,
       collection.id,
@@ -92,7 +95,7 @@ export const writeRows = async (db, { collection, rows, targets, comparableField
         .filter(({ id }) => id in values)
         .map((field) => ({ itemId: itemIds[index], field, value: values[field.id] })),
     );
-    await unifySpellings(db, writes);
+    await unifySpellings(writes);
     await writeValues(db, writes);
     addedCount += itemIds.length;
   });

@@ -22,20 +22,20 @@ const isUnitsRow = (row, nextRow) =>
   Boolean(nextRow) &&
   row.every((cell, index) => !cell || (isUnitLabel(cell) && /^-?\d/.test(getCellText(nextRow[index] ?? ''))));
 
-/** `entries` lists the distinct filled cells as `{ cell, count }`, in order of first appearance. */
+/** `entries` lists the distinct filled cells as `{ index, cell, count }`. `rowEntries` has each row's, or null. */
 const buildColumn = (rows, index, header) => {
   const entriesByText = new Map();
-  for (const row of rows) {
-    const cell = row[index];
-    if (!cell) continue;
+  const rowEntries = rows.map(({ [index]: cell }) => {
+    if (!cell) return null;
     if (isTooLong(cell)) throw new UserError('import.errors.cellTooLong', { column: index + 1 });
     const key = isTypedNumber(cell) ? `\0${cell.number}${cell.unit}` : cell;
-    const entry = entriesByText.get(key);
-    if (entry) entry.count += 1;
-    else entriesByText.set(key, { cell, count: 1 });
-  }
+    const entry = entriesByText.get(key) ?? { index: entriesByText.size, cell, count: 0 };
+    if (!entry.count) entriesByText.set(key, entry);
+    entry.count += 1;
+    return entry;
+  });
   const entries = [...entriesByText.values()];
-  return { index, header: getCellText(header[index] ?? ''), entries, filledCount: sumBy(entries, 'count') };
+  return { index, header: getCellText(header[index] ?? ''), entries, rowEntries, filledCount: sumBy(entries, 'count') };
 };
 
 /**

@@ -2,8 +2,9 @@ import maxBy from 'lodash/maxBy';
 import sumBy from 'lodash/sumBy';
 import { DEFAULT_STARS, MAX_DECIMALS, MAX_STARS } from '../../constants/limits';
 import { applyDefaultOptions, FIELD_TYPES } from '../../fieldTypes';
-import { readCell, splitQuantity } from './cellNormalizers';
+import { splitQuantity } from './cellNormalizers';
 import { getCellText } from './cells';
+import { getEntryReader } from './columnCache';
 import { isHeaderWord, readHeaderHints, splitHeaderWords } from './headerHints';
 
 const MAX_MISMATCH_SHARE = 0.05;
@@ -53,8 +54,10 @@ const tryReadColumn = (column, field, conventions) => {
   const values = [];
   let mismatchCount = 0;
   let valueCount = 0;
-  for (const { cell, count } of column.entries) {
-    const { value, isMismatch } = readCell(cell, field, conventions);
+  const readEntry = getEntryReader(column, field, conventions);
+  for (const entry of column.entries) {
+    const { count } = entry;
+    const { value, isMismatch } = readEntry(entry);
     if (isMismatch) mismatchCount += count;
     if (mismatchCount > column.filledCount * MAX_MISMATCH_SHARE) return null;
     if (value === null) continue;
