@@ -16,18 +16,15 @@ const MIN_RANK_GAP = 1e-6;
 const SORT_TEXT = 'substr(text, 1, 500)';
 const FIELD_RANKS = 'value_ranks WHERE field_id = ?1';
 
-/** Marks the values of `writes` as not yet ranked. Writes nothing for a field that was never sorted by. */
-export const markRanksPending = (db, writes) => {
-  const itemIdsByField = {};
-  for (const { itemId, field } of writes) (itemIdsByField[field.id] ??= []).push(itemId);
-  return db.runStatement(
+/** Marks values as not yet ranked. Writes nothing for a field that was never sorted by. */
+export const markRanksPending = (db, itemIdsByField) =>
+  db.runStatement(
     `INSERT OR REPLACE INTO value_ranks (item_id, field_id, rank)
      SELECT item.value, fields.id, ${PENDING_RANK}
      FROM json_each(?) AS entry CROSS JOIN fields ON fields.id = entry.key CROSS JOIN json_each(entry.value) AS item
      WHERE rank_locale IS NOT NULL`,
     [JSON.stringify(itemIdsByField)],
   );
-};
 
 /** `entries` are `{ itemId, rank }`. */
 const writeRanks = (db, field, entries) =>

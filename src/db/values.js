@@ -1,4 +1,4 @@
-import groupBy from 'lodash/groupBy';
+import isEmpty from 'lodash/isEmpty';
 import { getFieldType } from '../fieldTypes';
 import { markRanksPending } from './ranks';
 import { toDocumentKey, toDocumentText } from './searchDocument';
@@ -7,21 +7,13 @@ import { IN_JSON_ARRAY, VALUE_CONTENT } from './sql';
 /** Converts VALUE_CONTENT to the field's value. SQLite stores booleans as integers. */
 export const toValue = (content, field) => (getFieldType(field).column === 'bool' ? Boolean(content) : content);
 
-const upsertValueRows = async (db, writes) => {
-  for (const [column, columnWrites] of Object.entries(groupBy(writes, ({ field }) => getFieldType(field).column))) {
-    const rows = columnWrites.map(({ itemId, field, value }) => [
-      itemId,
-      field.id,
-      value,
-      getFieldType(field).toKey(value),
-    ]);
-    await db.runStatement(
-      `INSERT OR REPLACE INTO item_values (item_id, field_id, ${column}, key)
-       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
-      [JSON.stringify(rows)],
-    );
-  }
-};
+/** Each of `rows` is `[itemId, fieldId, value, key]`. */
+const upsertValueRows = (db, column, rows) =>
+  db.runStatement(
+    `INSERT OR REPLACE INTO item_values (item_id, field_id, ${column}, key)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
 
 const deleteValueRows = async (db, primaryKeys) => {
   for (const table of ['item_values', 'value_ranks']) {
@@ -39,15 +31,23 @@ const patchSearchDocuments = (db, patchesByItemId) =>
     [JSON.stringify(patchesByItemId)],
   );
 
-const toPrimaryKey = ({ itemId, field }) => [itemId, field.id];
-
-const buildSearchPatches = (writes) => {
+/** Converts `writes` to the parameters of the statements, in one pass. */
+const buildParameters = (writes) => {
+  const rowsByColumn = {};
+  const clearedKeys = [];
+  const collatedIdsByField = {};
   const patchesByItemId = {};
   for (const { itemId, field, value } of writes) {
-    patchesByItemId[itemId] ??= {};
-    patchesByItemId[itemId][toDocumentKey(field)] = toDocumentText(value ?? '');
+    const { column, toKey, sortKind, isSearchable } = getFieldType(field);
+    if (isSearchable) (patchesByItemId[itemId] ??= {})[toDocumentKey(field)] = toDocumentText(value ?? '');
+    if (value === null) {
+      clearedKeys.push([itemId, field.id]);
+    } else {
+      (rowsByColumn[column] ??= []).push([itemId, field.id, value, toKey(value)]);
+      if (sortKind === 'collation') (collatedIdsByField[field.id] ??= []).push(itemId);
+    }
   }
-  return patchesByItemId;
+  return { rowsByColumn, clearedKeys, collatedIdsByField, patchesByItemId };
 };
 
 /**
@@ -55,14 +55,11 @@ const buildSearchPatches = (writes) => {
  * Each of `writes` is `{ itemId, field, value }`; a null value deletes the row.
  */
 export const writeValues = async (db, writes) => {
-  const filled = writes.filter(({ value }) => value !== null);
-  const cleared = writes.filter(({ value }) => value === null);
-  const searchable = writes.filter(({ field }) => getFieldType(field).isSearchable);
-  const collated = filled.filter(({ field }) => getFieldType(field).sortKind === 'collation');
-  if (filled.length) await upsertValueRows(db, filled);
-  if (collated.length) await markRanksPending(db, collated);
-  if (cleared.length) await deleteValueRows(db, cleared.map(toPrimaryKey));
-  if (searchable.length) await patchSearchDocuments(db, buildSearchPatches(searchable));
+  const { rowsByColumn, clearedKeys, collatedIdsByField, patchesByItemId } = buildParameters(writes);
+  for (const [column, rows] of Object.entries(rowsByColumn)) await upsertValueRows(db, column, rows);
+  if (!isEmpty(collatedIdsByField)) await markRanksPending(db, collatedIdsByField);
+  if (!isEmpty(clearedKeys)) await deleteValueRows(db, clearedKeys);
+  if (!isEmpty(patchesByItemId)) await patchSearchDocuments(db, patchesByItemId);
 };
 
 /** Returns `{ itemId, field, value }` for each stored value of `fields` in the given items. */

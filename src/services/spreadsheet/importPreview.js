@@ -7,7 +7,7 @@ import { hasShortYear } from './cellNormalizers';
 import { getCellText } from './cells';
 import { computeOnce, getEntryReader } from './columnCache';
 import { buildConventionQuestion, collectEvidence, settleConventions } from './conventions';
-import { createTrialField, narrowOptions } from './typeInference';
+import { getTrialField, narrowOptions } from './typeInference';
 
 const SAMPLE_COUNT = 3;
 
@@ -50,9 +50,7 @@ const inspectColumn = (column, field, conventions) => {
 
 /** The field to read the column's cells with. An existing number field without a unit accepts the column's own. */
 const createReadingField = (column, type, existingField) => {
-  const trialField = computeOnce(column, ['field', existingField?.type ?? type], () =>
-    createTrialField(column, existingField?.type ?? type),
-  );
+  const trialField = getTrialField(column, existingField?.type ?? type);
   if (!existingField) return trialField;
   return {
     type: existingField.type,

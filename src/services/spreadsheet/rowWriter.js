@@ -90,11 +90,12 @@ export const writeRows = async (db, { collection, rows, targets, comparableField
       collection.id,
       newValues.map(() => createUuid()),
     );
-    const writes = newValues.flatMap((values, index) =>
-      mappedFields
-        .filter(({ id }) => id in values)
-        .map((field) => ({ itemId: itemIds[index], field, value: values[field.id] })),
-    );
+    const writes = [];
+    newValues.forEach((values, index) => {
+      for (const field of mappedFields) {
+        if (field.id in values) writes.push({ itemId: itemIds[index], field, value: values[field.id] });
+      }
+    });
     await unifySpellings(writes);
     await writeValues(db, writes);
     addedCount += itemIds.length;

@@ -2,12 +2,13 @@ import maxBy from 'lodash/maxBy';
 import sumBy from 'lodash/sumBy';
 import { DEFAULT_STARS, MAX_DECIMALS, MAX_STARS } from '../../constants/limits';
 import { applyDefaultOptions, FIELD_TYPES } from '../../fieldTypes';
-import { splitQuantity } from './cellNormalizers';
+import { readCell, splitQuantity } from './cellNormalizers';
 import { getCellText } from './cells';
-import { getEntryReader } from './columnCache';
+import { computeOnce, getEntryReader } from './columnCache';
 import { isHeaderWord, readHeaderHints, splitHeaderWords } from './headerHints';
 
 const MAX_MISMATCH_SHARE = 0.05;
+const SAMPLE_SIZE = 61;
 const MIN_UNHINTED_YEAR = 1450;
 const MAX_UNHINTED_YEAR = 2100;
 const MAX_SINGLE_LINE_LENGTH = 120;
@@ -37,7 +38,7 @@ const detectUnit = (column) => {
 const WIDEST_OPTIONS = { decimals: () => MAX_DECIMALS, unit: detectUnit, maxStars: () => MAX_STARS };
 
 /** A field of `type` whose options accept as much of the column as possible. */
-export const createTrialField = (column, type) => {
+const createTrialField = (column, type) => {
   const optionNames = Object.keys(applyDefaultOptions(type));
   const options = Object.fromEntries(optionNames.map((name) => [name, WIDEST_OPTIONS[name](column)]));
   // Half stars become a number field, where 0 still means "not rated".
@@ -48,6 +49,9 @@ export const createTrialField = (column, type) => {
     isZeroBlank: hints.rating && !hints.quantity && !hasCellMatching(column, /^(-|(?!10\b)\d\d)/),
   };
 };
+
+export const getTrialField = (column, type) =>
+  computeOnce(column, ['field', type], () => createTrialField(column, type));
 
 /** The values of the column as `field`, or null when more than 5% of its filled cells do not fit. */
 const tryReadColumn = (column, field, conventions) => {
@@ -124,6 +128,24 @@ const TYPE_RULES = [
   { type: 'email' },
 ];
 
+/** A column of about SAMPLE_SIZE filled cells, spread evenly over `column`. */
+const takeSample = ({ header, rowEntries, filledCount }) => {
+  const stride = Math.ceil(filledCount / SAMPLE_SIZE);
+  const entries = rowEntries
+    .filter(Boolean)
+    .filter((entry, index) => index % stride === 0)
+    .map(({ cell }) => ({ cell, count: 1 }));
+  return { header, entries, filledCount: entries.length };
+};
+
+/** Rules out, without reading the whole column, a type that no sampled cell fits. */
+const mayFitSample = (sample, type) => {
+  const field = createTrialField(sample, type);
+  return sample.entries.some(({ cell }) =>
+    TRIAL_CONVENTIONS.some((conventions) => !readCell(cell, field, conventions).isMismatch),
+  );
+};
+
 const inferTextType = ({ column, hints, isIdentifier }) => {
   const longShare = getMatchShare(column, (text) => text.length > MAX_SINGLE_LINE_LENGTH);
   if (hints.notes || longShare > MAX_MISMATCH_SHARE || hasCellMatching(column, /\n/)) return 'multiline';
@@ -137,9 +159,10 @@ export const inferColumnType = (column) => {
   // "1984" and "2001" are titles.
   if (isHeaderWord(column.header) && (hints.title || hints.name)) return 'text';
   const context = { column, hints, isIdentifier: isIdentifierColumn(column, hints) };
+  const sample = takeSample(column);
   const rule = TYPE_RULES.find(({ type, isCandidate = () => true, acceptsValues = (values) => values.length > 0 }) => {
-    if (!isCandidate(context)) return false;
-    const field = createTrialField(column, type);
+    if (!mayFitSample(sample, type) || !isCandidate(context)) return false;
+    const field = getTrialField(column, type);
     const values =
       tryReadColumn(column, field, TRIAL_CONVENTIONS[0]) ?? tryReadColumn(column, field, TRIAL_CONVENTIONS[1]);
     return values && acceptsValues(values, context);
