@@ -65,6 +65,20 @@ test('a bar in Statistics leads to its items', async ({ app }) => {
   await expectTitles(app, ['Peace', 'Morgan']);
 });
 
+test('a slice of the pie leads to its items', async ({ app }) => {
+  await openWithCoins(app, { Name: 'text', Certified: 'boolean' }, [
+    ['Morgan', true],
+    ['Peace', false],
+  ]);
+  await app.chooseMenuEntry('Statistics');
+  await app
+    .getControl('group', 'Certified')
+    .locator('[aria-hidden=true]')
+    .first()
+    .tap({ position: { x: 25, y: 58 } });
+  await expectTitles(app, ['Peace']);
+});
+
 test('renaming a smart choice merges two spellings', async ({ app }) => {
   await openMintedCoins(app);
   await filterByDenver(app);

@@ -22,7 +22,7 @@ const ColumnGroup = ({ columns, columnWidth, maxCount }) => {
 
   return (
     <View style={styles.columns}>
-      <View aria-hidden style={[styles.plot, { top: countHeight }]}>
+      <View aria-hidden style={[styles.plot, { top: countHeight, left: (columnWidth - barWidth) / 2 }]}>
         <BarChart
           data={columns.map(({ count }) => ({ value: getBarHeight(count) }))}
           maxValue={PLOT_HEIGHT}
@@ -30,7 +30,7 @@ const ColumnGroup = ({ columns, columnWidth, maxCount }) => {
           width={columnWidth * columns.length}
           barWidth={barWidth}
           spacing={columnWidth - barWidth}
-          initialSpacing={(columnWidth - barWidth) / 2}
+          initialSpacing={0}
           endSpacing={0}
           frontColor={palette.accentText}
           barBorderTopLeftRadius={4}
@@ -74,7 +74,7 @@ const ColumnGroup = ({ columns, columnWidth, maxCount }) => {
 };
 
 const styles = StyleSheet.create({
-  plot: { position: 'absolute', left: 0, right: 0, height: PLOT_HEIGHT, overflow: 'hidden', pointerEvents: 'none' },
+  plot: { position: 'absolute', right: 0, height: PLOT_HEIGHT, overflow: 'hidden', pointerEvents: 'none' },
   columns: { flexDirection: 'row' },
   barArea: { justifyContent: 'flex-end', borderBottomWidth: 1 },
   text: { textAlign: 'center' },

@@ -1,10 +1,22 @@
-import { StyleSheet, View } from 'react-native';
+import sumBy from 'lodash/sumBy';
+import { useRef } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 import { usePalette } from '../../context/AccentContext';
 import { useLocalization } from '../../context/PreferencesContext';
 import { blendColors } from '../../theme/colors';
 import Row from '../Row/Row';
 import LegendEntry from './LegendEntry';
+
+const RADIUS = 58;
+
+/** Slices run clockwise from the top. The chart's own hit test can use a position from before the list scrolled. */
+const findSliceAt = (slices, { locationX, locationY }) => {
+  const turnFraction = (Math.atan2(locationX - RADIUS, RADIUS - locationY) / (2 * Math.PI) + 1) % 1;
+  return slices.find(
+    (slice, index) => turnFraction < sumBy(slices.slice(0, index + 1), 'count') / sumBy(slices, 'count'),
+  );
+};
 
 const SplitChart = ({ summary, getBucketProps }) => {
   const palette = usePalette();
@@ -17,16 +29,20 @@ const SplitChart = ({ summary, getBucketProps }) => {
     color: colors[index],
     ...getBucketProps(bucket, labels[index]),
   }));
+  const touchedSlice = useRef(null);
+  const handleTouchStart = ({ nativeEvent }) => {
+    touchedSlice.current = findSliceAt(slices, nativeEvent);
+    return false;
+  };
 
   return (
     <Row gap="large">
-      <View aria-hidden>
+      <View aria-hidden onStartShouldSetResponderCapture={handleTouchStart} style={styles.pie}>
         <PieChart
-          radius={58}
-          data={slices
-            .filter(({ count }) => count > 0)
-            .map(({ count, color, onPress }) => ({ value: count, color, onPress }))}
+          radius={RADIUS}
+          data={slices.filter(({ count }) => count > 0).map(({ count, color }) => ({ value: count, color }))}
         />
+        <Pressable tabIndex={-1} onPress={() => touchedSlice.current?.onPress()} style={StyleSheet.absoluteFill} />
       </View>
       <View style={styles.legend}>
         {slices.map((slice) => (
@@ -38,6 +54,7 @@ const SplitChart = ({ summary, getBucketProps }) => {
 };
 
 const styles = StyleSheet.create({
+  pie: { width: 2 * RADIUS, height: 2 * RADIUS },
   legend: { flex: 1 },
 });
 

@@ -33,9 +33,9 @@ const ItemPhotos = ({ item, fields, onOpen }) => {
 };
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.compact / 2 },
-  cell: { width: '50%', aspectRatio: 1, padding: spacing.compact / 2 },
-  onlyCell: { width: '100%', aspectRatio: 4 / 3 },
+  grid: { justifyContent: 'center', flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.compact / 2 },
+  cell: { width: '50%', maxWidth: 232, aspectRatio: 1, padding: spacing.compact / 2 },
+  onlyCell: { width: '100%', maxWidth: 440, aspectRatio: 4 / 3 },
   photo: { flex: 1, overflow: 'hidden', borderRadius: radii.card },
 });
 

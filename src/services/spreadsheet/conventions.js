@@ -3,7 +3,7 @@ import { getFieldType } from '../../fieldTypes';
 import { parseDecimalStrictly } from '../../utils/numberText';
 import { getCellText } from './cells';
 import { getEntryReader } from './columnCache';
-import { TRIAL_CONVENTIONS } from './typeInference';
+import { TRIAL_CONVENTIONS } from './trialField';
 
 // The convention that each kind of input depends on.
 const CONVENTION_NAMES = { number: 'decimalMark', date: 'dateOrder' };

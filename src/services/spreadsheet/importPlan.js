@@ -5,7 +5,8 @@ import { stripExtension } from '../../utils/fileNames';
 import { processInPhases } from '../../utils/job';
 import { truncateText } from '../../utils/text';
 import { toLabelKey } from '../structureSchemas';
-import { findTitleColumnIndex, inferColumnType } from './typeInference';
+import { findTitleColumnIndex } from './titleColumn';
+import { inferColumnType } from './typeInference';
 
 // A plan is `{ name, titleIndex, skipExisting, columns }`, with one `{ index, label, type, fieldUuid, isSkipped }`
 // for each column of the table. A column with a `fieldUuid` fills that existing field; any other creates a field.

@@ -7,7 +7,7 @@ import { hasShortYear } from './cellNormalizers';
 import { getCellText } from './cells';
 import { computeOnce, getEntryReader } from './columnCache';
 import { buildConventionQuestion, collectEvidence, settleConventions } from './conventions';
-import { getTrialField, narrowOptions } from './typeInference';
+import { getTrialField, narrowOptions } from './trialField';
 
 const SAMPLE_COUNT = 3;
 

@@ -1,57 +1,15 @@
-import maxBy from 'lodash/maxBy';
-import sumBy from 'lodash/sumBy';
-import { DEFAULT_STARS, MAX_DECIMALS, MAX_STARS } from '../../constants/limits';
-import { applyDefaultOptions, FIELD_TYPES } from '../../fieldTypes';
-import { readCell, splitQuantity } from './cellNormalizers';
-import { getCellText } from './cells';
-import { computeOnce, getEntryReader } from './columnCache';
-import { isHeaderWord, readHeaderHints, splitHeaderWords } from './headerHints';
+import { FIELD_TYPES } from '../../fieldTypes';
+import { readCell } from './cellNormalizers';
+import { getMatchShare, hasCellMatching } from './cells';
+import { getEntryReader } from './columnCache';
+import { isHeaderWord, readHeaderHints } from './headerHints';
+import { createTrialField, getTrialField, TRIAL_CONVENTIONS } from './trialField';
 
 const MAX_MISMATCH_SHARE = 0.05;
 const SAMPLE_SIZE = 61;
 const MIN_UNHINTED_YEAR = 1450;
 const MAX_UNHINTED_YEAR = 2100;
 const MAX_SINGLE_LINE_LENGTH = 120;
-
-/** Between them, these read every cell that some convention reads. */
-export const TRIAL_CONVENTIONS = [
-  { decimalMark: '.', dateOrder: 'dmy' },
-  { decimalMark: ',', dateOrder: 'mdy' },
-];
-
-const getMatchShare = (column, isMatch) =>
-  sumBy(column.entries, ({ cell, count }) => (isMatch(getCellText(cell)) ? count : 0)) / column.filledCount;
-
-const hasCellMatching = (column, pattern) => column.entries.some(({ cell }) => pattern.test(getCellText(cell)));
-
-/** The most frequent unit. One that is not a currency sign must be on most cells: "12g" may be a catalogue number. */
-const detectUnit = (column) => {
-  const countsByUnit = new Map();
-  for (const { cell, count } of column.entries) {
-    const { unit } = splitQuantity(cell, '.');
-    if (unit) countsByUnit.set(unit, (countsByUnit.get(unit) ?? 0) + count);
-  }
-  const [unit = '', count] = maxBy([...countsByUnit], 1) ?? [];
-  return /\p{Sc}/u.test(unit) || count >= column.filledCount / 2 ? unit : '';
-};
-
-const WIDEST_OPTIONS = { decimals: () => MAX_DECIMALS, unit: detectUnit, maxStars: () => MAX_STARS };
-
-/** A field of `type` whose options accept as much of the column as possible. */
-const createTrialField = (column, type) => {
-  const optionNames = Object.keys(applyDefaultOptions(type));
-  const options = Object.fromEntries(optionNames.map((name) => [name, WIDEST_OPTIONS[name](column)]));
-  // Half stars become a number field, where 0 still means "not rated".
-  const hints = readHeaderHints(column.header);
-  return {
-    type,
-    options,
-    isZeroBlank: hints.rating && !hints.quantity && !hasCellMatching(column, /^(-|(?!10\b)\d\d)/),
-  };
-};
-
-export const getTrialField = (column, type) =>
-  computeOnce(column, ['field', type], () => createTrialField(column, type));
 
 /** The values of the column as `field`, or null when more than 5% of its filled cells do not fit. */
 const tryReadColumn = (column, field, conventions) => {
@@ -168,34 +126,4 @@ export const inferColumnType = (column) => {
     return values && acceptsValues(values, context);
   });
   return rule?.type ?? inferTextType(context);
-};
-
-/** Narrows the options of a trial field to what the column's values need. */
-export const narrowOptions = (field, { maxDecimals, maxValue }) => {
-  const needed = {
-    ...field.options,
-    decimals: Math.min(maxDecimals, MAX_DECIMALS),
-    maxStars: maxValue > DEFAULT_STARS ? MAX_STARS : DEFAULT_STARS,
-  };
-  return Object.fromEntries(Object.keys(field.options).map((name) => [name, needed[name]]));
-};
-
-const scoreTitleColumn = (column, type, columnCount) => {
-  const hints = readHeaderHints(column.header);
-  const isSingleWord = splitHeaderWords(column.header).length === 1;
-  const headerScore = ((hints.title ? 2 : 0) || (hints.name ? 1.5 : 0)) * (isSingleWord ? 2 : 1);
-  const penalty =
-    (hints.identifier ? 2 : 0) + (hints.owner ? 0.7 : 0) + (FIELD_TYPES[type].displayKind === 'paragraph' ? 1 : 0);
-  const distinctShare = column.entries.length / column.filledCount;
-  const wordShare = getMatchShare(column, (text) => /\p{L}{2}/u.test(text));
-  return headerScore - penalty + distinctShare + wordShare - (0.5 * column.index) / columnCount;
-};
-
-/** The index of the column that most likely names the items, or null. `types` holds each column's inferred type. */
-export const findTitleColumnIndex = ({ columns, rows }, types) => {
-  const isPlainText = (type) => FIELD_TYPES[type].isSearchable && FIELD_TYPES[type].displayKind !== 'link';
-  const candidates = columns.filter(({ index, filledCount }) => filledCount > 0 && isPlainText(types[index]));
-  const getScore = (column) =>
-    scoreTitleColumn(column, types[column.index], columns.length) + (2 * column.filledCount) / rows.length;
-  return maxBy(candidates, getScore)?.index ?? null;
 };
