@@ -53,6 +53,7 @@ test.each([
   ['backslash-escaped quotes', 'Title,Size\n"12\\", mix",LP\nLow,LP', ['12", mix', 'Low']],
   ['one column with commas', 'Author\nAusten, Jane\nHugo, Victor', ['Austen, Jane', 'Hugo, Victor']],
   ['a row of units under the header', 'Name,Weight\n,(g)\nDime,2.5', ['Dime']],
+  ['a total word inside another word', 'Title,Price\nAlien,5\nBrazil,6\nRésumé,11', ['Alien', 'Brazil', 'Résumé']],
   ['no header', 'Dime,1942\nCent,1955\nTaler,1780', ['Dime', 'Cent', 'Taler']],
   [
     'a header that leaves columns unnamed',

@@ -3,7 +3,7 @@ import { parseDecimal } from '../../utils/numberText';
 import { splitQuantity } from './cellNormalizers';
 import { getCellText } from './cells';
 
-const TOTAL_WORD = /\b((sub|sous-)?totals?|sum|(zwischen)?summe|gesamt\w*|insgesamt|somme|suma)\b/i;
+const TOTAL_WORD = /(^|\s)((sub-?|sous-)?totals?|sum|(zwischen)?summe|gesamt\w*|insgesamt|somme|suma)($|[\s:(])/i;
 const MAX_LABEL_LENGTH = 30;
 const MIN_ADDEND_COUNT = 2;
 const TOLERANCE = 0.011;
