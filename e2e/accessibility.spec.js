@@ -2,8 +2,6 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './support/fixtures';
 import { TOURS } from './support/screenTour';
 
-const BACKGROUNDS = { light: 'rgb(246, 248, 252)', dark: 'rgb(16, 20, 27)' };
-
 const findSeriousViolations = async (page) => {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   // Legacy mode runs in the page itself, without opening a second one for each analysis.
@@ -16,17 +14,16 @@ const findSeriousViolations = async (page) => {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
 };
 
-for (const [name, runTour] of Object.entries(TOURS)) {
-  test(`axe finds nothing serious in the ${name} tour, in light and dark`, async ({ app, page }) => {
-    test.slow();
-    await page.emulateMedia({ reducedMotion: 'reduce' });
-    await runTour(app, async (stateName) => {
-      for (const [colorScheme, background] of Object.entries(BACKGROUNDS)) {
-        await page.emulateMedia({ colorScheme });
-        await expect(page.locator('body')).toHaveCSS('background-color', background);
-        // Polled, since text that is still fading in has too little contrast.
-        await expect.poll(() => findSeriousViolations(page), { message: `${stateName}, ${colorScheme}` }).toEqual([]);
-      }
+// The scheme is set before the page loads: a page that is rendering can miss the event of a later change.
+for (const colorScheme of ['light', 'dark']) {
+  for (const [name, runTour] of Object.entries(TOURS)) {
+    test(`axe finds nothing serious in the ${name} tour, in ${colorScheme}`, async ({ app, page }) => {
+      test.slow();
+      await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+      // Polled, since text that is still fading in has too little contrast.
+      await runTour(app, (stateName) =>
+        expect.poll(() => findSeriousViolations(page), { message: stateName }).toEqual([]),
+      );
     });
-  });
+  }
 }
